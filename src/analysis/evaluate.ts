@@ -14,13 +14,14 @@ export interface Evaluation {
     qualityFlags: QualityFlag[];
 }
 
-const EMPTY_EVALUATION = {
+const EMPTY_EVALUATION: Evaluation = {
+    status: 'failed',
     failureReason: null,
     results: {},
     riskLevel: null,
     riskScore: null,
     qualityFlags: [],
-} satisfies Partial<Evaluation>;
+};
 
 /** Analyses a capture and classifies its primary metric as displayed, that is, after rounding. */
 export function* evaluateCapture(

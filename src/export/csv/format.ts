@@ -1,0 +1,52 @@
+import Papa from 'papaparse';
+
+import type { Computation } from '@/analysis/computation';
+import type { Answers } from '@/analysis/module';
+import { SAMPLE_COLUMNS } from '@/analysis/samples';
+import type { SampleTable } from '@/analysis/samples';
+
+export type Cell = string | number | null;
+
+/** The `#metric,value` rows at the end of a recording, by metric name. */
+export type Summary = Record<string, Cell>;
+
+export const ANSWER_COLUMNS = ['itemIndex', 'value'] as const;
+export const SUMMARY_PREFIX = '#';
+
+const ROWS_PER_STEP = 250;
+
+/** Text that a spreadsheet would run as a formula gets a leading apostrophe; numbers never do. */
+export function formatRows(rows: Cell[][]): string {
+    return `${Papa.unparse(rows, { newline: '\n', escapeFormulae: true })}\n`;
+}
+
+function formatSampleRange(columns: Float64Array[], startIndex: number, endIndex: number): string {
+    const lines: string[] = [];
+    for (let rowIndex = startIndex; rowIndex < endIndex; rowIndex++) {
+        lines.push(columns.map((column) => column[rowIndex]).join(','));
+    }
+    return `${lines.join('\n').replaceAll('NaN', '')}\n`;
+}
+
+/** The header and one line per sample. A missing channel is an empty cell. */
+export function* formatSamples(samples: SampleTable): Computation<string> {
+    const columns = SAMPLE_COLUMNS.map((column) => samples[column]);
+    const rowCount = samples.t.length;
+    const chunks = [formatRows([[...SAMPLE_COLUMNS]])];
+    for (let startIndex = 0; startIndex < rowCount; startIndex += ROWS_PER_STEP) {
+        const endIndex = Math.min(startIndex + ROWS_PER_STEP, rowCount);
+        chunks.push(formatSampleRange(columns, startIndex, endIndex));
+        yield endIndex / rowCount;
+    }
+    return chunks.join('');
+}
+
+export function formatAnswers(answers: Answers): string {
+    return formatRows([[...ANSWER_COLUMNS], ...answers.map((value, index) => [index + 1, value])]);
+}
+
+export function formatSummary(summary: Summary): string {
+    return formatRows(
+        Object.entries(summary).map(([metric, value]) => [SUMMARY_PREFIX + metric, value]),
+    );
+}
