@@ -1,0 +1,27 @@
+import { TextInput } from 'react-native';
+
+import { createBrowserSharing } from './browser/sharing';
+import { openBrowserStorage } from './browser/storage';
+import type { FakeDialogs } from './fakes/dialogs';
+import { createFakeServices } from './fakes/services';
+import type { FaultStore } from './faults';
+
+// `BottomSheetTextInput` calls this on blur, and react-native-web has only its deprecated name.
+Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+});
+
+/** Fakes for every service, with the data kept in IndexedDB. */
+export async function openBrowserRuntime(faults: FaultStore, dialogs: FakeDialogs) {
+    const { stores, clearStorage } = await openBrowserStorage();
+    const services = await createFakeServices({ ...stores, faults, dialogs });
+    services.network.handleRequest = (url, init) => fetch(url, init);
+
+    return {
+        services: { ...services, sharing: createBrowserSharing(services.cache) },
+        async resetData() {
+            await clearStorage();
+            window.location.assign('/');
+        },
+    };
+}
