@@ -1,4 +1,5 @@
 import { reloadAppAsync } from 'expo';
+import { createMMKV } from 'react-native-mmkv';
 
 import { createDeviceServices } from '@/services/device';
 import type { SensorSource } from '@/services/types';
@@ -26,6 +27,12 @@ export async function openPhoneRuntime(faults: FaultStore) {
             network: injectOfflineFault(device.network, faults),
         },
         async resetData() {
+            // MMKV keeps its file mapped across a reload, so it is cleared instead of deleted.
+            createMMKV().clearAll();
+            for (const store of [device.documents, device.cache]) {
+                const names = store.listNames('').filter((name) => name !== 'mmkv');
+                await Promise.all(names.map((name) => store.remove(name)));
+            }
             await reloadAppAsync();
         },
     };

@@ -12,7 +12,7 @@ export interface DevEnvironment {
     faults: FaultStore;
     /** The dialogs that the dev panel draws in a browser. Null on a phone, which has its own. */
     dialogs: FakeDialogs | null;
-    /** Deletes the database, files, settings and secrets, then reloads the app. */
+    /** Deletes the database, files and settings, then reloads. A phone keeps its keychain. */
     resetData(): Promise<void>;
 }
 

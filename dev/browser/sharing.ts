@@ -1,8 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
 
+import { getFileName } from '@/services/paths';
 import type { SharedFile, Sharing } from '@/services/types';
 
-import { getFileName } from '../fakes/file-store';
 import type { FakeFileStore } from '../fakes/file-store';
 
 /** Downloads every file. A report arrives as HTML, because only a phone renders it to PDF. */

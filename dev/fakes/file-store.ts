@@ -1,12 +1,9 @@
+import { getContentType, getFileName } from '@/services/paths';
 import type { FileStore, FileWriter } from '@/services/types';
 
 const FREE_BYTES = 8 * 1024 ** 3;
 
 export type FileBytes = Uint8Array<ArrayBuffer>;
-
-export function getFileName(path: string): string {
-    return path.slice(path.lastIndexOf('/') + 1);
-}
 
 function getDirectoryPrefix(directoryPath: string): string {
     return directoryPath === '' || directoryPath.endsWith('/')
@@ -90,8 +87,7 @@ export class FakeFileStore implements FileStore {
     }
 
     getFormPart(path: string): Blob {
-        const type = path.endsWith('.csv') ? 'text/csv' : 'application/octet-stream';
-        return new File([this.getBytes(path)], getFileName(path), { type });
+        return new File([this.getBytes(path)], getFileName(path), { type: getContentType(path) });
     }
 
     private getBytes(path: string): FileBytes {

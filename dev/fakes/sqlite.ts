@@ -1,15 +1,15 @@
-import type { SQLiteStatement } from 'expo-sqlite';
+import type { SQLiteBindValue, SQLiteStatement } from 'expo-sqlite';
 import initSqlJs from 'sql.js';
-import type { Database, SqlJsConfig, SqlValue, Statement } from 'sql.js';
+import type { Database, SqlJsConfig, SqlValue } from 'sql.js';
 
+import { createEagerStatement } from '@/services/eager-statement';
+import type { QueryResult, RowFormat } from '@/services/eager-statement';
 import type { SqliteConnection } from '@/services/types';
 
 /** Per-connection settings, which sql.js resets because it reopens the database to export it. */
 const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete', 'recursive_triggers'];
 
 const READ_QUERY_PATTERN = /^\s*select\b/i;
-
-type BindValue = SqlValue | boolean | undefined;
 
 /** Real SQLite (sql.js) behind the calls that Drizzle's Expo driver makes. */
 export class FakeSqliteConnection implements SqliteConnection {
@@ -18,15 +18,10 @@ export class FakeSqliteConnection implements SqliteConnection {
 
     constructor(private readonly database: Database) {}
 
-    /** Drizzle never finalizes a statement, so each execution compiles and frees its own. */
     prepareSync(sql: string): SQLiteStatement {
-        const statement = {
-            executeSync: (params: BindValue[]) =>
-                this.executeQuery(sql, params, (row) => row.getAsObject()),
-            executeForRawResultSync: (params: BindValue[]) =>
-                this.executeQuery(sql, params, (row) => row.get()),
-        };
-        return statement as unknown as SQLiteStatement;
+        return createEagerStatement((params, rowFormat) =>
+            this.executeQuery(sql, params, rowFormat),
+        );
     }
 
     /** Returns the database file. Must not be called inside a transaction. */
@@ -44,13 +39,17 @@ export class FakeSqliteConnection implements SqliteConnection {
         this.database.close();
     }
 
-    private executeQuery<Row>(sql: string, params: BindValue[], readRow: (row: Statement) => Row) {
-        const rows: Row[] = [];
+    private executeQuery(
+        sql: string,
+        params: SQLiteBindValue[],
+        rowFormat: RowFormat,
+    ): QueryResult {
+        const rows: unknown[] = [];
         const statement = this.database.prepare(sql);
         try {
             statement.bind(params.map(convertBindValue));
             while (statement.step()) {
-                rows.push(readRow(statement));
+                rows.push(rowFormat === 'array' ? statement.get() : statement.getAsObject());
             }
         } finally {
             statement.free();
@@ -60,8 +59,7 @@ export class FakeSqliteConnection implements SqliteConnection {
         const result = {
             changes: this.database.getRowsModified(),
             lastInsertRowId: isRead ? 0 : this.queryNumber('SELECT last_insert_rowid()'),
-            getAllSync: () => rows,
-            getFirstSync: () => rows[0] ?? null,
+            rows,
         };
         if (!isRead) {
             this.onChange?.();
@@ -74,7 +72,10 @@ export class FakeSqliteConnection implements SqliteConnection {
     }
 }
 
-function convertBindValue(value: BindValue): SqlValue {
+function convertBindValue(value: SQLiteBindValue): SqlValue {
+    if (value instanceof ArrayBuffer) {
+        return new Uint8Array(value);
+    }
     return typeof value === 'boolean' ? Number(value) : (value ?? null);
 }
 

@@ -1,0 +1,4 @@
+import { testFileStoreContract } from '../../test/device/file-store-contract';
+import { FakeFileStore } from './file-store';
+
+testFileStoreContract(() => new FakeFileStore());
