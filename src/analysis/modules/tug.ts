@@ -1,0 +1,79 @@
+import { z } from 'zod';
+
+import { defineModule } from '../module';
+import type { LiveMonitor } from '../module';
+import { sensorParamsSchema, walkingAidSchema } from './params';
+import {
+    analyzeTransferTest,
+    monitorTransferTest,
+    TRANSFER_DECLARATION,
+    TRANSFER_PROTOCOL,
+    transferResultsSchema,
+} from '../transfer/timing';
+import type { EventDetector } from '../transfer/timing';
+import { findTugEvents, TUG_PHASE_NAMES } from '../transfer/tug';
+import type { TugPhaseName } from '../transfer/tug';
+
+/** The sensors start one after the other, so a missing channel means nothing before this time. */
+const SENSOR_STARTUP_S = 2;
+
+const paramsSchema = sensorParamsSchema.extend({ walkingAid: walkingAidSchema });
+
+const phaseSchema = z.object({
+    name: z.enum(TUG_PHASE_NAMES),
+    startS: z.number(),
+    endS: z.number(),
+});
+
+const resultsSchema = transferResultsSchema
+    .extend({ phases: z.array(phaseSchema), peakTurnVelocityDegps: z.number() })
+    .partial();
+
+export type TugParams = z.infer<typeof paramsSchema>;
+export type TugResults = z.infer<typeof resultsSchema>;
+
+export interface TugLiveValues {
+    /** The phase in progress. */
+    phase: TugPhaseName;
+    /** False without a gyroscope or usable samples: the operator has to press Stop. */
+    isTimedByPhone: boolean;
+}
+
+const detectTug: EventDetector<TugResults> = (motion, startS) => {
+    const { stands, lastDescent, phases, peakTurnVelocityDegps } = findTugEvents(motion, startS);
+    return {
+        stands,
+        lastDescent,
+        details: {
+            ...(phases.length > 0 && { phases }),
+            ...(peakTurnVelocityDegps !== undefined && { peakTurnVelocityDegps }),
+        },
+        failureReason: motion.turnRateRadps ? undefined : 'gyroscopeMissing',
+    };
+};
+
+const monitorTug: LiveMonitor<TugLiveValues> = (samples) => {
+    const { details, failureReason, isComplete } = monitorTransferTest(detectTug, samples);
+    const phaseIndex = Math.min(details?.phases?.length ?? 0, TUG_PHASE_NAMES.length - 1);
+    const isStartingUp = (samples.t.at(-1) ?? 0) < SENSOR_STARTUP_S;
+    return {
+        values: {
+            phase: TUG_PHASE_NAMES[phaseIndex],
+            isTimedByPhone: isStartingUp || !failureReason,
+        },
+        isComplete,
+    };
+};
+
+/** Timed Up and Go (Podsiadlo and Richardson 1991): rise, walk 3 m, turn, walk back and sit. */
+export const tugModule = defineModule({
+    ...TRANSFER_DECLARATION,
+    id: 'tug',
+    methodVersion: 1,
+    paramsSchema,
+    resultsSchema,
+    secondaryMetrics: [{ key: 'peakTurnVelocityDegps', unit: 'degps', decimals: 0 }],
+    supportsLowOverallRisk: true,
+    recording: { ...TRANSFER_PROTOCOL, createLiveMonitor: () => monitorTug },
+    analyze: (capture) => analyzeTransferTest(detectTug, capture),
+});
