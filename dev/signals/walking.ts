@@ -1,7 +1,6 @@
 import type { SampleTable } from '@/analysis/samples';
 import { randomLcg, randomNormal } from 'd3-random';
 
-
 import { createPoseMotion } from './rigid-body';
 import { sampleMotion } from './sampling';
 import type { SamplingOptions } from './sampling';
@@ -24,7 +23,7 @@ export interface Walk {
 }
 
 /** Values of `variability` that put a 2-minute walk's exponent in each default risk band. */
-export const WALK_VARIABILITY = { low: 1, moderate: 2, high: 4 };
+export const WALK_VARIABILITY = { low: 1, moderate: 1.55, high: 3 };
 
 /** A sinusoid of the acceleration, with its peak `peakPhase` steps after a contact. */
 type Harmonic = [cyclesPerStep: number, amplitudeMps2: number, peakPhase: number];

@@ -5,19 +5,26 @@ import type { StepCandidate } from './step-candidates';
 import { computeDotProduct } from '../signal/correlation';
 import { computeMedian } from '../signal/statistics';
 
+interface RatedStep extends StepCandidate {
+    /** Of the stride around this step to the adjacent stride, from −1 to 1. */
+    similarity: number;
+}
+
 /** Each foot must repeat its step once. */
 const MIN_BOUT_STEP_COUNT = 4;
 
-const MIN_SIMILARITY = 0.5;
+/** Least median similarity of a whole bout. Unrelated movements average 0. */
+const MIN_BOUT_SIMILARITY = 0.5;
 
-/** A step is judged with this many steps on each side, so a turn or a stumble stays in its bout. */
-const NEIGHBOR_STEP_COUNT = 6;
+/** Least median similarity around each step: lower, so a turn or a stumble stays in its bout. */
+const MIN_LOCAL_SIMILARITY = 0.3;
+const LOCAL_RADIUS_STEPS = 6;
 
-/** Mean over the axes of the correlation between two steps, each centred on its candidate. */
+/** Mean over the axes of 2·Σab / (Σa² + Σb²), for the strides a and b centred on two candidates. */
 function computeSimilarity({ axes }: RhythmSignal, first: StepCandidate, second: StepCandidate) {
     const firstIndex = Math.round(first.index);
     const secondIndex = firstIndex + Math.round(second.index - first.index);
-    const radius = Math.round(first.strideLag / 4);
+    const radius = Math.round(first.strideLag / 2);
     const leadLength = Math.min(radius, firstIndex);
     const length = leadLength + Math.min(radius + 1, axes[0].length - secondIndex);
     const firstStart = firstIndex - leadLength;
@@ -33,36 +40,44 @@ function computeSimilarity({ axes }: RhythmSignal, first: StepCandidate, second:
     return sum / axes.length;
 }
 
-function splitIntoBouts(candidates: StepCandidate[]): StepCandidate[][] {
+function splitIntoBouts<Step extends StepCandidate>(steps: Step[]): Step[][] {
     return splitSequence(
-        candidates,
+        steps,
         (previous, current) => current.index - previous.index > current.strideLag,
     ).filter((bout) => bout.length >= MIN_BOUT_STEP_COUNT);
 }
 
+function computeMedianSimilarity(steps: RatedStep[]): number {
+    return computeMedian(steps.map(({ similarity }) => similarity));
+}
+
 /**
- * Groups the candidates into bouts of walking. In walking, a step resembles the next step of the
- * same foot; in handling, shaking or fidgeting it does not, and those candidates are dropped.
+ * Groups the candidates into bouts of walking. In walking, each stride resembles the next one; in
+ * handling, shaking or fidgeting it does not, and those candidates are dropped.
  */
 export function* selectWalkingBouts(
     rhythm: RhythmSignal,
     candidates: StepCandidate[],
 ): Computation<StepCandidate[][]> {
-    const steps: StepCandidate[] = [];
+    const steps: RatedStep[] = [];
     for (const bout of splitIntoBouts(candidates)) {
-        const similarities: number[] = [];
-        for (let index = 2; index < bout.length; index++) {
-            similarities.push(computeSimilarity(rhythm, bout[index - 2], bout[index]));
-            yield bout[0].index / rhythm.loading.length;
-        }
+        const progress = bout[0].index / rhythm.loading.length;
+        const ratedSteps: RatedStep[] = [];
         for (const [index, step] of bout.entries()) {
-            const startIndex = Math.max(index - 1 - NEIGHBOR_STEP_COUNT, 0);
-            const nearby = similarities.slice(startIndex, index + NEIGHBOR_STEP_COUNT);
-            if (computeMedian(nearby) >= MIN_SIMILARITY) {
-                steps.push(step);
-            }
-            yield step.index / rhythm.loading.length;
+            const pairIndex = Math.min(Math.max(index - 1, 0), bout.length - 3);
+            const similarity = computeSimilarity(rhythm, bout[pairIndex], bout[pairIndex + 2]);
+            ratedSteps.push({ ...step, similarity });
+            yield progress;
         }
+        const repeatedSteps = ratedSteps.filter((_, index) => {
+            const startIndex = Math.max(index - LOCAL_RADIUS_STEPS, 0);
+            const nearbySteps = ratedSteps.slice(startIndex, index + LOCAL_RADIUS_STEPS + 1);
+            return computeMedianSimilarity(nearbySteps) >= MIN_LOCAL_SIMILARITY;
+        });
+        steps.push(...repeatedSteps);
+        yield progress;
     }
-    return splitIntoBouts(steps);
+    return splitIntoBouts(steps).filter(
+        (bout) => computeMedianSimilarity(bout) >= MIN_BOUT_SIMILARITY,
+    );
 }

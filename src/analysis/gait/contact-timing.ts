@@ -6,18 +6,18 @@ import { computeDotProduct } from '../signal/correlation';
 import { GRID_RATE_HZ } from '../signal/resample';
 import { interpolatePeak, subtractMean } from '../signal/series';
 
-/** Loading peaks in the middle of double support, which takes about 12% of a stride. */
-const LOADING_DELAY_STRIDES = 0.06;
+/** Loading peaks during double support, the first 10-15% of a stride after a contact. */
+const LOADING_DELAY_STRIDES = 0.08;
 
 /** Half the length of the waveform that is compared, and the largest correction. */
-const WAVEFORM_RADIUS_STRIDES = 0.1;
-const MAX_SHIFT_STRIDES = 0.08;
+const WAVEFORM_RADIUS_STRIDES = 0.13;
+const MAX_SHIFT_STRIDES = 0.06;
 
 /** A template averages the same foot's contacts up to this many strides away. */
 const TEMPLATE_STRIDE_COUNT = 4;
 
 /** Contact time in seconds since the first sample, to within a few tens of milliseconds. */
-export function estimateContactTimeS({ index, strideLag }: StepCandidate): number {
+function estimateContactTimeS({ index, strideLag }: StepCandidate): number {
     return Math.max(getRhythmTimeS(index - LOADING_DELAY_STRIDES * strideLag), 0);
 }
 

@@ -2,12 +2,16 @@ import type { Computation } from '../computation';
 import { projectOntoAxis } from '../signal/body-axes';
 import type { Vector } from '../signal/body-axes';
 import { applyLowPass } from '../signal/butterworth';
+import { computeDotProduct, computeLagProduct } from '../signal/correlation';
 import type { PreparedSignal } from '../signal/prepare';
 import { GRID_RATE_HZ } from '../signal/resample';
 
 /** Slow signals at `RHYTHM_RATE_HZ`, with zero mean, from which the steps are counted. */
 export interface RhythmSignal {
-    /** Vertical, anteroposterior and mediolateral acceleration, in m/s². */
+    /**
+     * Vertical, anteroposterior and mediolateral acceleration in m/s², each made uncorrelated with
+     * the earlier ones: motion along one oblique line must not count as three axes that agree.
+     */
     axes: Float64Array[];
     /** Has one burst per step; see `computeLoading`. */
     loading: Float64Array;
@@ -37,8 +41,8 @@ export function getRhythmTimeS(index: number): number {
 
 /**
  * When a foot takes the body's weight, the trunk is pushed upward, braked and jolted. The loading
- * signal is the sum of the three: upward jerk + backward jerk + jerk magnitude. The magnitude does
- * not depend on the phone's orientation, and remains in a slow gait with little vertical motion.
+ * signal is upward jerk + backward jerk / 2 + jerk magnitude. Braking counts half because it alone
+ * depends on how the phone is worn. The magnitude remains in a slow gait with little vertical motion.
  */
 function computeLoading(
     vertical: Float64Array,
@@ -53,7 +57,7 @@ function computeLoading(
         const backward = anteroposterior[index - 1] - anteroposterior[index];
         const lateral = mediolateral[index] - mediolateral[index - 1];
         loading[index] =
-            upward + backward + sqrt(upward * upward + backward * backward + lateral * lateral);
+            upward + backward / 2 + sqrt(upward * upward + backward * backward + lateral * lateral);
     }
     return loading;
 }
@@ -82,6 +86,20 @@ function extractRhythm(values: Float64Array): Float64Array {
     return rhythm;
 }
 
+/** Gram-Schmidt orthogonalization, in place. The first signal is unchanged. */
+function decorrelateSignals(signals: Float64Array[]): void {
+    signals.forEach((basis, basisIndex) => {
+        const count = basis.length;
+        const energy = computeLagProduct(basis, 0);
+        for (const values of signals.slice(basisIndex + 1)) {
+            const weight = energy > 0 ? computeDotProduct(values, 0, basis, 0, count) / energy : 0;
+            for (let index = 0; index < count; index++) {
+                values[index] -= weight * basis[index];
+            }
+        }
+    });
+}
+
 function* filterAxis({ acceleration }: PreparedSignal, axis: Vector, progress: number) {
     const projected = projectOntoAxis(acceleration, axis);
     yield progress;
@@ -99,9 +117,11 @@ export function* buildGaitSignal(signal: PreparedSignal): Computation<GaitSignal
 
     const rhythms: Float64Array[] = [];
     for (const values of [loading, vertical, anteroposterior, mediolateral]) {
-        yield 0.7 + 0.1 * rhythms.length;
+        yield 0.7 + 0.07 * rhythms.length;
         rhythms.push(extractRhythm(values));
     }
     const rhythm = { loading: rhythms[0], axes: rhythms.slice(1) };
+    yield 1;
+    decorrelateSignals(rhythm.axes);
     return { startS: signal.startS, vertical, anteroposterior, rhythm };
 }

@@ -1,7 +1,7 @@
 import type { Computation } from '../computation';
 import { RHYTHM_RATE_HZ } from './gait-signal';
 import type { RhythmSignal } from './gait-signal';
-import { estimateStridePeriod } from './stride-period';
+import { estimateStrideLag } from './stride-period';
 import { computeDotProduct, computeLagProduct } from '../signal/correlation';
 import { findPeakIndices, interpolatePeak } from '../signal/series';
 import { computeMedian } from '../signal/statistics';
@@ -13,10 +13,8 @@ export interface StepCandidate {
 }
 
 /** Each block has its own stride period, estimated with a margin of context on both sides. */
-const BLOCK_LENGTH = 8 * RHYTHM_RATE_HZ;
-const MARGIN_LENGTH = 4 * RHYTHM_RATE_HZ;
-
-const MIN_PERIODICITY = 0.25;
+const BLOCK_LENGTH = 5 * RHYTHM_RATE_HZ;
+const MARGIN_LENGTH = 2.5 * RHYTHM_RATE_HZ;
 
 /** Quiet standing stays under 0.05 m/s²; a severely impaired walk reaches 0.5 m/s². */
 const MIN_VERTICAL_RMS_MPS2 = 0.1;
@@ -24,6 +22,7 @@ const MIN_VERTICAL_RMS_MPS2 = 0.1;
 /** Weight shifts before and after a walk move the trunk vertically far less than its steps do. */
 const MIN_RELATIVE_RMS = 0.25;
 
+/** Long enough to reject the stride frequency, short enough to follow unequal steps. */
 const KERNEL_STRIDE_COUNT = 1.5;
 
 /** Band-passes around the step frequency with a Hann-windowed cosine; zero phase, zero padding. */
@@ -46,11 +45,10 @@ function computeStepRms(vertical: Float64Array, { index, strideLag }: StepCandid
 }
 
 function findSegmentCandidates(segment: RhythmSignal): StepCandidate[] {
-    const period = estimateStridePeriod(segment);
-    if (!period || period.periodicity < MIN_PERIODICITY) {
+    const strideLag = estimateStrideLag(segment.axes);
+    if (strideLag === null) {
         return [];
     }
-    const { strideLag } = period;
     const stepWave = filterStepFrequency(segment.loading, strideLag);
     const candidates = findPeakIndices(stepWave)
         .filter((index) => stepWave[index] > 0)

@@ -1,17 +1,12 @@
 import { RHYTHM_RATE_HZ } from './gait-signal';
-import type { RhythmSignal } from './gait-signal';
 import { computeLagProduct } from '../signal/correlation';
 import { findPeakIndices, interpolatePeak } from '../signal/series';
 
-export interface StridePeriod {
-    /** In samples of the rhythm signal; fractional. */
-    strideLag: number;
-    /** Autocorrelation of the acceleration at that lag, from −1 to 1. */
-    periodicity: number;
-}
-
 /** 185 to 34 steps per minute. */
 const STRIDE_TIME_RANGE_S = { min: 0.65, max: 3.5 };
+
+/** Least share of the vertical power at the step frequency. A vibration has none there. */
+const MIN_STEP_POWER = 0.05;
 
 function computeAutocorrelation(values: Float64Array, maxLag: number): number[] {
     const energy = computeLagProduct(values, 0);
@@ -30,33 +25,35 @@ function computeStepPower(autocorrelation: number[], strideLag: number): number 
 }
 
 /**
- * Estimates the stride period of a few seconds of signal, or returns null if nothing repeats.
+ * Estimates the stride period of a few seconds of `RhythmSignal.axes`, in fractional samples, or
+ * returns null if nothing repeats as a stride does.
  *
  * All three axes repeat after a stride, so the candidates are the peaks of their mean
- * autocorrelation. A step and a multiple of the stride are peaks too. The stride is the one that
- * holds exactly two bursts of loading, so each peak is weighted by the loading's power at two
- * cycles per period.
+ * autocorrelation. A step and a multiple of the stride can be peaks too. The stride is the period
+ * in which the body rises twice, so each peak is weighted by the vertical power at two cycles per
+ * period.
  */
-export function estimateStridePeriod({ axes, loading }: RhythmSignal): StridePeriod | null {
-    const maxLag = Math.min(STRIDE_TIME_RANGE_S.max * RHYTHM_RATE_HZ, loading.length >> 1) + 1;
+export function estimateStrideLag(axes: Float64Array[]): number | null {
+    const maxLag = Math.min(STRIDE_TIME_RANGE_S.max * RHYTHM_RATE_HZ, axes[0].length >> 1) + 1;
     const [vertical, anteroposterior, mediolateral] = axes.map((values) =>
         computeAutocorrelation(values, maxLag),
     );
     const correlations = vertical.map(
         (value, lag) => (value + anteroposterior[lag] + mediolateral[lag]) / 3,
     );
-    const loadingCorrelations = computeAutocorrelation(loading, maxLag);
 
-    let best: StridePeriod | null = null;
+    let bestLag: number | null = null;
     let bestScore = 0;
     for (const peakLag of findPeakIndices(correlations)) {
         const strideLag = interpolatePeak(correlations, peakLag);
-        const periodicity = correlations[peakLag];
-        const score = Math.max(periodicity, 0) * computeStepPower(loadingCorrelations, strideLag);
-        if (score > bestScore && strideLag >= STRIDE_TIME_RANGE_S.min * RHYTHM_RATE_HZ) {
-            best = { strideLag, periodicity };
+        const stepPower = computeStepPower(vertical, strideLag);
+        const score = correlations[peakLag] * stepPower;
+        const isPlausible =
+            strideLag >= STRIDE_TIME_RANGE_S.min * RHYTHM_RATE_HZ && stepPower >= MIN_STEP_POWER;
+        if (isPlausible && score > bestScore) {
+            bestLag = strideLag;
             bestScore = score;
         }
     }
-    return best;
+    return bestLag;
 }
