@@ -1,5 +1,6 @@
-const { getConfig } = require('expo/config');
 const path = require('node:path');
+
+const { getConfig } = require('expo/config');
 
 const { exp } = getConfig(path.dirname(__dirname), { skipPlugins: true });
 
@@ -14,5 +15,4 @@ module.exports = {
     userInterfaceStyle: exp.userInterfaceStyle,
     platforms: ['ios', 'android', 'web'],
     web: { bundler: 'metro', output: 'single' },
-    extra: { router: { root: '../src/routes' } },
 };

@@ -1,4 +1,4 @@
-import { testFileStoreContract } from '../../test/device/file-store-contract';
 import { FakeFileStore } from './file-store';
+import { testFileStoreContract } from '../../test/device/file-store-contract';
 
 testFileStoreContract(() => new FakeFileStore());

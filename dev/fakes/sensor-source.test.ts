@@ -2,8 +2,8 @@ import type { SampleRateHz } from '@/analysis/modules/params';
 import type { SensorSample } from '@/analysis/samples';
 
 import { createFaultStore } from '../faults';
-import { sampleMotion } from '../signals/sampling';
 import { FakeSensorSource } from './sensor-source';
+import { sampleMotion } from '../signals/sampling';
 
 /** Replays a 2 s table whose gyroX is 1 plus the table's own time. */
 function replayRamp(tableRateHz: number, sampleRateHz: SampleRateHz, durationMs: number) {

@@ -1,6 +1,7 @@
 // Renders assets/plumb-bob.svg to the PNG files that app.config.ts names.
 // Usage: npx tsx scripts/assets/render-icons.ts <path of Chromium>
 import { readFileSync } from 'node:fs';
+
 import { chromium } from 'playwright-core';
 
 const SIZE_PX = 1024;

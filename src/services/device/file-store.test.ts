@@ -1,7 +1,7 @@
 import { Directory, Paths } from 'expo-file-system';
 
-import { testFileStoreContract } from '../../../test/device/file-store-contract';
 import { createFileStore } from './file-store';
+import { testFileStoreContract } from '../../../test/device/file-store-contract';
 
 let storeCount = 0;
 

@@ -2,6 +2,7 @@ import { randomLcg } from 'd3-random';
 
 import type { SensorSample } from '@/analysis/samples';
 
+import { AndroidNormalizer } from './android-normalizer';
 import {
     createAndroidAccelerometerEvent,
     createAndroidGyroscopeEvent,
@@ -12,7 +13,6 @@ import {
     UPRIGHT_AT_REST,
 } from '../../../../test/device/sensor-events';
 import type { PhoneState } from '../../../../test/device/sensor-events';
-import { AndroidNormalizer } from './android-normalizer';
 
 const UPTIME_S = 432_000;
 const FRAME_RATE_HZ = 60;

@@ -2,9 +2,9 @@ import { PermissionStatus } from 'expo';
 import { Accelerometer, DeviceMotion, Gyroscope } from 'expo-sensors';
 import { Platform } from 'react-native';
 
-import type { SensorSource } from '../../types';
 import { AndroidNormalizer } from './android-normalizer';
 import { createIosNormalizer } from './ios-normalizer';
+import type { SensorSource } from '../../types';
 
 /**
  * Android's interval only drops events that follow the previous one by no more than this many whole

@@ -1,5 +1,7 @@
 import type { SensorSample } from '@/analysis/samples';
 
+import { createIosNormalizer } from './ios-normalizer';
+import type { MotionEvent } from './readings';
 import {
     createMotionEvent,
     matchChannels,
@@ -7,8 +9,6 @@ import {
     TILTED_AND_MOVING_CHANNELS,
     UPRIGHT_AT_REST,
 } from '../../../../test/device/sensor-events';
-import { createIosNormalizer } from './ios-normalizer';
-import type { MotionEvent } from './readings';
 
 const createEvent = (timeS: number, state = UPRIGHT_AT_REST) =>
     createMotionEvent('ios', state, timeS);
