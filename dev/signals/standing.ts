@@ -1,6 +1,5 @@
-import { randomLcg } from 'd3-random';
-
 import type { SampleTable } from '@/analysis/samples';
+import { randomLcg } from 'd3-random';
 
 import { createPoseMotion } from './rigid-body';
 import { sampleMotion } from './sampling';

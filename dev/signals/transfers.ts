@@ -1,8 +1,8 @@
 import type { SampleTable } from '@/analysis/samples';
 import { randomLcg } from 'd3-random';
 
-
 import { Choreography } from './choreography';
+import { removeGyroscope } from './perturb';
 import { createPoseMotion } from './rigid-body';
 import { sampleMotion } from './sampling';
 import type { SamplingOptions } from './sampling';
@@ -33,7 +33,7 @@ export interface GeneratedTransfers {
     lastSeatContactS: number;
 }
 
-export interface GeneratedTug extends GeneratedTransfers {
+interface GeneratedTug extends GeneratedTransfers {
     turn: { startS: number; endS: number };
     peakTurnVelocityDegps: number;
 }
@@ -127,11 +127,8 @@ function createSubject({
     const record = (): GeneratedTransfers => {
         const motion = createPoseMotion((timeS) => body.getPose(timeS));
         const samples = sampleMotion(motion, body.timeS + tailS, sampling);
-        if (!hasGyroscope) {
-            [samples.gyroX, samples.gyroY, samples.gyroZ].forEach((column) => column.fill(NaN));
-        }
         return {
-            samples,
+            samples: hasGyroscope ? samples : removeGyroscope(samples),
             firstSeatOffS: rises[0].seatOffS,
             riseTimestampsS: rises.map(({ midpointS }) => midpointS),
             lastSeatContactS,
@@ -140,6 +137,16 @@ function createSubject({
 
     return { body, scaleDuration, rise, sit, record };
 }
+
+/** Subjects that the healthy reference recordings lack. Each applies to both tests. */
+export const IMPAIRED_SUBJECTS: Record<string, TransferOptions> = {
+    'three times slower': { timeScale: 3 },
+    'failed first rise': { timeScale: 1.5, hasFailedFirstRise: true },
+    'pauses while standing': { timeScale: 1.5, standingPauseS: 5 },
+    'stoops before sitting': { timeScale: 1.5, descentPauseS: 2 },
+    'low rise': { timeScale: 1.5, riseHeightM: 0.26 },
+    'late start': { reactionS: 6 },
+};
 
 /** A Timed Up and Go of about 10 s × `timeScale`, with an upright phone on the lower back. */
 export function generateTug(options: TransferOptions = {}): GeneratedTug {

@@ -3,13 +3,17 @@ import path from 'node:path';
 
 import { formatFigures, hasRegressed } from './figure';
 import type { Figure } from './figure';
+import { validateGait } from './gait';
 import { loadRecordings } from './manifest';
 import type { Recording } from './manifest';
 import { validatePostural } from './postural';
+import { validateTransfers } from './transfers';
 
 /** A suite selects the recordings that it can score, and returns no figure when there are none. */
 const SUITES: Record<string, (recordings: Recording[]) => Figure[]> = {
     'Postural sway': validatePostural,
+    'Timed Up and Go, chair stand': validateTransfers,
+    'Steps and dynamic stability': validateGait,
 };
 
 /** Prints every suite's figures and returns the exit code. */

@@ -82,8 +82,8 @@ function reachesSeat(stages: HeightChange[], usualHeightM: number, leanRad: Floa
 }
 
 /**
- * Finds the stands after `startS`, from the height that each vertical movement gains or loses (the
- * approach of Adamowicz et al. 2020). Rises and descents alternate.
+ * Finds the stands after `startS`, from the height that each vertical movement gains or loses (as
+ * Adamowicz et al. 2020 do for rises). Rises and descents alternate.
  *
  * 1. A rise gains at least 0.18 m, and 60% of the subject's usual height.
  * 2. A descent loses at least 0.15 m, and the trunk straightens by 10° at its end. When it loses

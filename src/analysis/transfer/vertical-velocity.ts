@@ -5,12 +5,14 @@ import type { VectorSignal } from '../signal/body-axes';
 import { computeMean, computeMedian } from '../signal/statistics';
 
 const REST_WINDOW_LENGTH = FRAME_RATE_HZ;
-/** Equal to a steady change of lean of 3°/s, which is slower than any transfer. */
-const MAX_REST_DEVIATION_MPS2 = 0.15;
-/** More than twice the slowest transfer, so that a transfer does not move the median. */
-const BASELINE_WINDOW_LENGTH = 6 * FRAME_RATE_HZ;
+/** Equal to a steady change of lean of 2°/s, which is slower than any transfer. */
+const MAX_REST_DEVIATION_MPS2 = 0.1;
+/** Twice the length of a slow transfer, so that a transfer does not move the median. */
+const BASELINE_WINDOW_LENGTH = 5 * FRAME_RATE_HZ;
 const BASELINE_STEP_LENGTH = FRAME_RATE_HZ;
-const SLOPE_LAG_LENGTH = 2 * FRAME_RATE_HZ;
+/** The baseline's slope over this many steps is continued to the end of the signal. */
+const TREND_STEP_COUNT = 4;
+const SLOPE_LAG_LENGTH = 3 * FRAME_RATE_HZ;
 /** Shorter than a reaction to the start tone. */
 const STILL_SAMPLE_LENGTH = FRAME_RATE_HZ / 4;
 const MAX_SENSOR_OFFSET_MPS2 = 0.3;
@@ -55,7 +57,7 @@ function findActiveRanges({ x, y, z }: VectorSignal): FrameRange[] {
     return findRuns(count, (index) => !isAtRest[index]);
 }
 
-/** The median of the 2 s means, which a few transfers do not move. */
+/** The median of the 3 s means, which a few transfers do not move. */
 function computeMedianAcceleration(accelerationMps2: Float64Array): number {
     const integral = integrateFrames(accelerationMps2);
     const changes = integral
@@ -83,7 +85,8 @@ function estimateGravity(accelerationMps2: Float64Array, isAfterRest: boolean): 
 
 /**
  * Subtracts a running median in place, computed about once a second and interpolated. It runs to 0
- * at an end that borders a rest, and stays level at an end of the signal.
+ * at an end that borders a rest, stays level at the start of the signal, and keeps its trend at
+ * the end of the signal.
  */
 function subtractBaseline(values: Float64Array, isAfterRest: boolean, isBeforeRest: boolean): void {
     const spareLength = values.length - BASELINE_WINDOW_LENGTH;
@@ -95,7 +98,12 @@ function subtractBaseline(values: Float64Array, isAfterRest: boolean, isBeforeRe
             value: computeMedian(values.subarray(startIndex, startIndex + BASELINE_WINDOW_LENGTH)),
         };
     });
-    knots.push({ index: values.length, value: isBeforeRest ? 0 : knots[stepCount].value });
+    const lastValue = knots[stepCount].value;
+    const trendPerFrame =
+        (lastValue - knots[Math.max(stepCount - TREND_STEP_COUNT, 0)].value) /
+        (TREND_STEP_COUNT * BASELINE_STEP_LENGTH);
+    const trendValue = lastValue + (trendPerFrame * BASELINE_WINDOW_LENGTH) / 2;
+    knots.push({ index: values.length, value: isBeforeRest ? 0 : trendValue });
 
     let left = { index: 0, value: isAfterRest ? 0 : knots[0].value };
     for (const right of knots) {
