@@ -1,4 +1,7 @@
 import { runToCompletion } from '@/analysis/computation';
+import { evaluateCapture } from '@/analysis/evaluate';
+import type { Evaluation } from '@/analysis/evaluate';
+import { getModuleVariant } from '@/analysis/module';
 import type { AssessmentModule, Capture, ModuleParams, ModuleResults } from '@/analysis/module';
 import type { AnalysisOutcome } from '@/analysis/outcome';
 import { createSampleTable } from '@/analysis/samples';
@@ -25,4 +28,14 @@ export function analyzeCapture<Params extends ModuleParams, Results extends Modu
     overrides: Partial<Capture<Params>>,
 ): AnalysisOutcome<Results> {
     return runToCompletion(module.analyze(createCapture(module, overrides)));
+}
+
+/** Evaluates `createCapture(module, overrides)` against the module's default thresholds. */
+export function evaluateWithDefaults(
+    module: AssessmentModule,
+    overrides: Partial<Capture>,
+): Evaluation {
+    const capture = createCapture(module, overrides);
+    const thresholds = module.defaultThresholds[getModuleVariant(module, capture.params)];
+    return runToCompletion(evaluateCapture(module, capture, thresholds));
 }
