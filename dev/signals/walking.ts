@@ -1,9 +1,10 @@
-import type { SampleTable } from '@/analysis/samples';
+import { mapColumns } from '@/analysis/samples';
+import type { SampleTable, SensorSample } from '@/analysis/samples';
 import { randomLcg, randomNormal } from 'd3-random';
 
 import { createPoseMotion } from './rigid-body';
 import { sampleMotion } from './sampling';
-import type { SamplingOptions } from './sampling';
+import type { Motion, SamplingOptions } from './sampling';
 
 export interface WalkOptions extends SamplingOptions {
     durationS: number;
@@ -22,8 +23,11 @@ export interface Walk {
     contactTimestampsS: number[];
 }
 
-/** Values of `variability` that put a 2-minute walk's exponent in each default risk band. */
-export const WALK_VARIABILITY = { low: 1, moderate: 1.55, high: 3 };
+/**
+ * Values of `variability` for each default risk band. With the default seed and stride time, a
+ * 2-minute walk has an exponent of 0.47, 0.58 and 0.74. Other seeds move it by up to 0.06.
+ */
+export const WALK_VARIABILITY = { low: 1, moderate: 1.5, high: 3 };
 
 /** A sinusoid of the acceleration, with its peak `peakPhase` steps after a contact. */
 type Harmonic = [cyclesPerStep: number, amplitudeMps2: number, peakPhase: number];
@@ -31,20 +35,20 @@ type Harmonic = [cyclesPerStep: number, amplitudeMps2: number, peakPhase: number
 /** Upward load after each contact, braking after a forward peak, and a lateral swing per stride. */
 const HARMONICS: Record<'lateral' | 'forward' | 'vertical', Harmonic[]> = {
     lateral: [
-        [0.5, 0.7, 0.3],
-        [1.5, 0.6, 0.15],
-        [2.5, 0.3, 0.1],
+        [0.5, 0.7, 0.38],
+        [1.5, 0.6, 0.23],
+        [2.5, 0.3, 0.18],
     ],
     forward: [
-        [1, 1.3, -0.2],
-        [2, 0.65, -0.04],
-        [3, 0.35, 0.02],
+        [1, 1.3, -0.12],
+        [2, 0.65, 0.04],
+        [3, 0.35, 0.1],
     ],
     vertical: [
-        [1, 2, 0.14],
-        [2, 0.8, 0.14],
-        [3, 0.4, 0.12],
-        [4, 0.2, 0.1],
+        [1, 2, 0.22],
+        [2, 0.8, 0.22],
+        [3, 0.4, 0.2],
+        [4, 0.2, 0.18],
     ],
 };
 
@@ -53,9 +57,16 @@ const AMPLITUDE_DEVIATION = 0.05;
 /** Soft tissue and the belt add fast motion that does not repeat. */
 const VIBRATION_M = 0.0007;
 const VIBRATION_KNOTS_PER_STEP = 12;
-const TRANSITION_S = 0.5;
+const TRANSITION_S = 0.2;
 const MOUNTING_LEAN_RAD = 0.15;
 const NOISE_KNOT_COUNT = 16384;
+
+const REST_SAMPLE: Partial<SensorSample> = createPoseMotion(() => ({
+    positionM: [0, 0, 0],
+    headingRad: 0,
+    forwardLeanRad: MOUNTING_LEAN_RAD,
+    rightLeanRad: 0,
+}))(0);
 
 /** Smooth noise: a cubic B-spline over standard normal values at the integers. */
 function createNoise(getNormal: () => number): (position: number) => number {
@@ -80,6 +91,14 @@ function computeActivity(timeS: number, standingIntervalsS: [number, number][]):
         const ramp = Math.min(Math.max(outsideS / TRANSITION_S + 0.5, 0), 1);
         return activity * (ramp - Math.sin(2 * Math.PI * ramp) / (2 * Math.PI));
     }, 1);
+}
+
+/** Scales each channel's deviation from an upright stance by `activity`. */
+function fadeToRest(sample: Partial<SensorSample>, activity: number): Partial<SensorSample> {
+    return mapColumns((column) => {
+        const restValue = REST_SAMPLE[column] ?? NaN;
+        return restValue + activity * ((sample[column] ?? NaN) - restValue);
+    });
 }
 
 /** The time at which a phase that grows by about 1 per `stepTimeS` reaches `phase`. */
@@ -129,20 +148,24 @@ export function generateWalk({
         );
     };
 
-    const motion = createPoseMotion((timeS) => {
+    const walkingMotion = createPoseMotion((timeS) => {
         const phase = getPhase(timeS);
-        const activity = computeActivity(timeS, standingIntervalsS);
         return {
             positionM: [
-                activity * computeDisplacementM(HARMONICS.lateral, phase, 0),
-                activity * computeDisplacementM(HARMONICS.forward, phase, 5000),
-                activity * computeDisplacementM(HARMONICS.vertical, phase, 10000),
+                computeDisplacementM(HARMONICS.lateral, phase, 0),
+                computeDisplacementM(HARMONICS.forward, phase, 5000),
+                computeDisplacementM(HARMONICS.vertical, phase, 10000),
             ],
-            headingRad: activity * 0.07 * Math.cos(Math.PI * phase),
-            forwardLeanRad: MOUNTING_LEAN_RAD + activity * 0.015 * Math.sin(2 * Math.PI * phase),
-            rightLeanRad: activity * 0.03 * Math.sin(Math.PI * phase),
+            headingRad: 0.07 * Math.cos(Math.PI * phase),
+            forwardLeanRad: MOUNTING_LEAN_RAD + 0.015 * Math.sin(2 * Math.PI * phase),
+            rightLeanRad: 0.03 * Math.sin(Math.PI * phase),
         };
     });
+
+    const motion: Motion = (timeS) => {
+        const activity = computeActivity(timeS, standingIntervalsS);
+        return activity === 1 ? walkingMotion(timeS) : fadeToRest(walkingMotion(timeS), activity);
+    };
 
     const contactTimestampsS = Array.from({ length: Math.ceil(durationS / stepTimeS) }, (_, step) =>
         invertPhase(getPhase, step, stepTimeS),

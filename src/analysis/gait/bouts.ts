@@ -13,18 +13,23 @@ interface RatedStep extends StepCandidate {
 /** Each foot must repeat its step once. */
 const MIN_BOUT_STEP_COUNT = 4;
 
-/** Least median similarity of a whole bout. Unrelated movements average 0. */
+/** Within longer irregular motion, fewer steps than this can resemble each other by chance. */
+const MIN_EMBEDDED_STEP_COUNT = 12;
+
+/** Least median similarity of a bout, its first and last step aside. Unrelated movements average 0. */
 const MIN_BOUT_SIMILARITY = 0.5;
 
 /** Least median similarity around each step: lower, so a turn or a stumble stays in its bout. */
 const MIN_LOCAL_SIMILARITY = 0.3;
 const LOCAL_RADIUS_STEPS = 6;
 
-/** Mean over the axes of 2·Σab / (Σa² + Σb²), for the strides a and b centred on two candidates. */
-function computeSimilarity({ axes }: RhythmSignal, first: StepCandidate, second: StepCandidate) {
-    const firstIndex = Math.round(first.index);
-    const secondIndex = firstIndex + Math.round(second.index - first.index);
-    const radius = Math.round(first.strideLag / 2);
+/** Mean over the axes of 2·Σab / (Σa² + Σb²), for the stretches a and b around two indices. */
+function compareWaveforms(
+    axes: Float64Array[],
+    firstIndex: number,
+    secondIndex: number,
+    radius: number,
+): number {
     const leadLength = Math.min(radius, firstIndex);
     const length = leadLength + Math.min(radius + 1, axes[0].length - secondIndex);
     const firstStart = firstIndex - leadLength;
@@ -40,6 +45,17 @@ function computeSimilarity({ axes }: RhythmSignal, first: StepCandidate, second:
     return sum / axes.length;
 }
 
+/** Compares the strides centred on two candidates, at the better of the two nearest whole lags. */
+function computeSimilarity({ axes }: RhythmSignal, first: StepCandidate, second: StepCandidate) {
+    const firstIndex = Math.round(first.index);
+    const secondIndex = firstIndex + Math.floor(second.index - first.index);
+    const radius = Math.round(first.strideLag / 2);
+    return Math.max(
+        compareWaveforms(axes, firstIndex, secondIndex, radius),
+        compareWaveforms(axes, firstIndex, secondIndex + 1, radius),
+    );
+}
+
 function splitIntoBouts<Step extends StepCandidate>(steps: Step[]): Step[][] {
     return splitSequence(
         steps,
@@ -51,6 +67,21 @@ function computeMedianSimilarity(steps: RatedStep[]): number {
     return computeMedian(steps.map(({ similarity }) => similarity));
 }
 
+/** The stretches of an unbroken sequence of candidates in which the strides repeat. */
+function extractWalking(steps: RatedStep[]): RatedStep[][] {
+    const repeatedSteps = steps.filter((_, index) => {
+        const startIndex = Math.max(index - LOCAL_RADIUS_STEPS, 0);
+        const nearbySteps = steps.slice(startIndex, index + LOCAL_RADIUS_STEPS + 1);
+        return computeMedianSimilarity(nearbySteps) >= MIN_LOCAL_SIMILARITY;
+    });
+    const minStepCount = Math.min(steps.length / 2, MIN_EMBEDDED_STEP_COUNT);
+    return splitIntoBouts(repeatedSteps).filter(
+        (bout) =>
+            bout.length >= minStepCount &&
+            computeMedianSimilarity(bout.slice(1, -1)) >= MIN_BOUT_SIMILARITY,
+    );
+}
+
 /**
  * Groups the candidates into bouts of walking. In walking, each stride resembles the next one; in
  * handling, shaking or fidgeting it does not, and those candidates are dropped.
@@ -59,7 +90,7 @@ export function* selectWalkingBouts(
     rhythm: RhythmSignal,
     candidates: StepCandidate[],
 ): Computation<StepCandidate[][]> {
-    const steps: RatedStep[] = [];
+    const walkingBouts: StepCandidate[][] = [];
     for (const bout of splitIntoBouts(candidates)) {
         const progress = bout[0].index / rhythm.loading.length;
         const ratedSteps: RatedStep[] = [];
@@ -69,15 +100,8 @@ export function* selectWalkingBouts(
             ratedSteps.push({ ...step, similarity });
             yield progress;
         }
-        const repeatedSteps = ratedSteps.filter((_, index) => {
-            const startIndex = Math.max(index - LOCAL_RADIUS_STEPS, 0);
-            const nearbySteps = ratedSteps.slice(startIndex, index + LOCAL_RADIUS_STEPS + 1);
-            return computeMedianSimilarity(nearbySteps) >= MIN_LOCAL_SIMILARITY;
-        });
-        steps.push(...repeatedSteps);
+        walkingBouts.push(...extractWalking(ratedSteps));
         yield progress;
     }
-    return splitIntoBouts(steps).filter(
-        (bout) => computeMedianSimilarity(bout) >= MIN_BOUT_SIMILARITY,
-    );
+    return walkingBouts;
 }

@@ -38,9 +38,10 @@ function filterStepFrequency(loading: Float64Array, strideLag: number): Float64A
     return loading.map((_, index) => computeDotProduct(padded, index, kernel, 0, kernel.length));
 }
 
+/** Over half a step only: the band-pass rings once before and after a walk, where all is still. */
 function computeStepRms(vertical: Float64Array, { index, strideLag }: StepCandidate): number {
-    const startIndex = Math.max(Math.round(index - strideLag / 4), 0);
-    const step = vertical.subarray(startIndex, Math.round(index + strideLag / 4) + 1);
+    const startIndex = Math.max(Math.round(index - strideLag / 8), 0);
+    const step = vertical.subarray(startIndex, Math.round(index + strideLag / 8) + 1);
     return Math.sqrt(computeLagProduct(step, 0) / step.length);
 }
 
@@ -59,7 +60,11 @@ function findSegmentCandidates(segment: RhythmSignal): StepCandidate[] {
         rmsValuesMps2.filter((rms) => rms > MIN_VERTICAL_RMS_MPS2),
     );
     const minRmsMps2 = Math.max(MIN_RELATIVE_RMS * typicalRmsMps2, MIN_VERTICAL_RMS_MPS2);
-    return candidates.filter((_, index) => rmsValuesMps2[index] >= minRmsMps2);
+    const isStrong = (index: number) => rmsValuesMps2[index] >= minRmsMps2;
+    // An impaired leg can make a weak step, but only between two steps of the other leg.
+    return candidates.filter(
+        (_, index) => isStrong(index) || (isStrong(index - 1) && isStrong(index + 1)),
+    );
 }
 
 /** Appends the candidates of the block that starts at `blockStart`. */

@@ -18,8 +18,10 @@ function computeAutocorrelation(values: Float64Array, maxLag: number): number[] 
 /** Share of a signal's power at two cycles per `strideLag`, from its autocorrelation. */
 function computeStepPower(autocorrelation: number[], strideLag: number): number {
     let sum = 0;
-    for (let lag = 0; lag < strideLag; lag++) {
-        sum += autocorrelation[lag] * Math.cos((4 * Math.PI * lag) / strideLag);
+    for (let lag = 0; lag < strideLag + 0.5; lag++) {
+        // The part of the sample's interval, lag ± 0.5, that lies between 0 and `strideLag`.
+        const width = Math.min(lag + 0.5, strideLag) - Math.max(lag - 0.5, 0);
+        sum += width * autocorrelation[lag] * Math.cos((4 * Math.PI * lag) / strideLag);
     }
     return (2 * sum) / strideLag;
 }
@@ -30,8 +32,8 @@ function computeStepPower(autocorrelation: number[], strideLag: number): number 
  *
  * All three axes repeat after a stride, so the candidates are the peaks of their mean
  * autocorrelation. A step and a multiple of the stride can be peaks too. The stride is the period
- * in which the body rises twice, so each peak is weighted by the vertical power at two cycles per
- * period.
+ * in which the body rises twice, so each peak is weighted by the vertical amplitude at two cycles
+ * per period.
  */
 export function estimateStrideLag(axes: Float64Array[]): number | null {
     const maxLag = Math.min(STRIDE_TIME_RANGE_S.max * RHYTHM_RATE_HZ, axes[0].length >> 1) + 1;
@@ -47,7 +49,7 @@ export function estimateStrideLag(axes: Float64Array[]): number | null {
     for (const peakLag of findPeakIndices(correlations)) {
         const strideLag = interpolatePeak(correlations, peakLag);
         const stepPower = computeStepPower(vertical, strideLag);
-        const score = correlations[peakLag] * stepPower;
+        const score = correlations[peakLag] * Math.sqrt(stepPower);
         const isPlausible =
             strideLag >= STRIDE_TIME_RANGE_S.min * RHYTHM_RATE_HZ && stepPower >= MIN_STEP_POWER;
         if (isPlausible && score > bestScore) {
