@@ -2,7 +2,7 @@ import type { AssessmentModule, LiveUpdate, ModuleParams, ModuleResults } from '
 import { sliceSamples } from '@/analysis/samples';
 import type { SampleTable } from '@/analysis/samples';
 
-export interface LiveReplay<Live> {
+interface LiveReplay<Live> {
     updates: (LiveUpdate<Live> & { timeS: number })[];
     /** The samples that the monitor had when it completed; null when it never did. */
     completedSamples: SampleTable | null;

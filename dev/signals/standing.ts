@@ -5,7 +5,7 @@ import { createPoseMotion } from './rigid-body';
 import { sampleMotion } from './sampling';
 import type { SamplingOptions } from './sampling';
 
-export interface StandingOptions extends SamplingOptions {
+interface StandingOptions extends SamplingOptions {
     durationS: number;
     /** Multiplies the sway. At 1 the sway velocity is about 0.3 m/s³. */
     swayScale?: number;

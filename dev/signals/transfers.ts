@@ -7,7 +7,7 @@ import { createPoseMotion } from './rigid-body';
 import { sampleMotion } from './sampling';
 import type { SamplingOptions } from './sampling';
 
-export interface TransferOptions extends SamplingOptions {
+interface TransferOptions extends SamplingOptions {
     /** Multiplies the duration of every movement. 1 is a healthy older adult; 3 is very slow. */
     timeScale?: number;
     /** Time from the start tone to the first movement. */
@@ -26,7 +26,7 @@ export interface TransferOptions extends SamplingOptions {
 }
 
 /** Seat-off, mid-rise and seat contact are at 5%, 50% and 90% of the change in height. */
-export interface GeneratedTransfers {
+interface GeneratedTransfers {
     samples: SampleTable;
     firstSeatOffS: number;
     riseTimestampsS: number[];

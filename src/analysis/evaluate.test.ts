@@ -137,6 +137,7 @@ describe.each(RECORDINGS)('%s', (_, module, samples) => {
         fc.assert(property, { seed: 1, numRuns: 30 });
     });
 
+    // Up to 10% of the time may lie in gaps, and no sway is measured inside one.
     test('a gap either fails the test or changes its metric by under 10%', () => {
         const measure = (measuredSamples: SampleTable) =>
             evaluateWithDefaults(module, { samples: measuredSamples }).results[

@@ -29,6 +29,8 @@ export type ChairStandResults = z.infer<typeof resultsSchema>;
 
 export interface ChairStandLiveValues {
     riseCount: number;
+    /** False without usable samples: the operator has to press Stop. */
+    isTimedByPhone: boolean;
 }
 
 const detectChairStand: EventDetector<ChairStandResults> = (motion, startS) => {
@@ -44,13 +46,16 @@ const detectChairStand: EventDetector<ChairStandResults> = (motion, startS) => {
     };
 };
 
-/** Later samples can withdraw a rise. `repetitionCount` never falls, so no tone plays twice. */
+/** A rise can drop out for an update or two. The count never falls, so no tone plays twice. */
 function createChairStandMonitor(): LiveMonitor<ChairStandLiveValues> {
-    let repetitionCount = 0;
+    let riseCount = 0;
     return (samples) => {
-        const { stands, isComplete } = monitorTransferTest(detectChairStand, samples);
-        repetitionCount = Math.max(repetitionCount, stands.length);
-        return { values: { riseCount: stands.length }, repetitionCount, isComplete };
+        const { stands, isTimedByPhone, isComplete } = monitorTransferTest(
+            detectChairStand,
+            samples,
+        );
+        riseCount = Math.max(riseCount, stands.length);
+        return { values: { riseCount, isTimedByPhone }, repetitionCount: riseCount, isComplete };
     };
 }
 

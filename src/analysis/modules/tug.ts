@@ -14,9 +14,6 @@ import type { EventDetector } from '../transfer/timing';
 import { findTugEvents, TUG_PHASE_NAMES } from '../transfer/tug';
 import type { TugPhaseName } from '../transfer/tug';
 
-/** The sensors start one after the other, so a missing channel means nothing before this time. */
-const SENSOR_STARTUP_S = 2;
-
 const paramsSchema = sensorParamsSchema.extend({ walkingAid: walkingAidSchema });
 
 const phaseSchema = z.object({
@@ -52,18 +49,16 @@ const detectTug: EventDetector<TugResults> = (motion, startS) => {
     };
 };
 
-const monitorTug: LiveMonitor<TugLiveValues> = (samples) => {
-    const { details, failureReason, isComplete } = monitorTransferTest(detectTug, samples);
-    const phaseIndex = Math.min(details?.phases?.length ?? 0, TUG_PHASE_NAMES.length - 1);
-    const isStartingUp = (samples.t.at(-1) ?? 0) < SENSOR_STARTUP_S;
-    return {
-        values: {
-            phase: TUG_PHASE_NAMES[phaseIndex],
-            isTimedByPhone: isStartingUp || !failureReason,
-        },
-        isComplete,
+/** A turn that seemed over can resume with the next step, but the phase shown never goes back. */
+function createTugMonitor(): LiveMonitor<TugLiveValues> {
+    let endedPhaseCount = 0;
+    return (samples) => {
+        const { details, isTimedByPhone, isComplete } = monitorTransferTest(detectTug, samples);
+        endedPhaseCount = Math.max(endedPhaseCount, details?.phases?.length ?? 0);
+        const phase = TUG_PHASE_NAMES[Math.min(endedPhaseCount, TUG_PHASE_NAMES.length - 1)];
+        return { values: { phase, isTimedByPhone }, isComplete };
     };
-};
+}
 
 /** Timed Up and Go (Podsiadlo and Richardson 1991): rise, walk 3 m, turn, walk back and sit. */
 export const tugModule = defineModule({
@@ -74,6 +69,6 @@ export const tugModule = defineModule({
     resultsSchema,
     secondaryMetrics: [{ key: 'peakTurnVelocityDegps', unit: 'degps', decimals: 0 }],
     supportsLowOverallRisk: true,
-    recording: { ...TRANSFER_PROTOCOL, createLiveMonitor: () => monitorTug },
+    recording: { ...TRANSFER_PROTOCOL, createLiveMonitor: createTugMonitor },
     analyze: (capture) => analyzeTransferTest(detectTug, capture),
 });

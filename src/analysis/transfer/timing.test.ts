@@ -60,6 +60,18 @@ describe.each([
         });
     });
 
+    test('a gap of 0.4 s during the test leaves the timing to the operator', () => {
+        const gapped = filterRows(samples, (timeS) => timeS < 5 || timeS > 5.4);
+
+        const { updates } = replayLiveMonitor(module, gapped);
+
+        expect(updates.at(-1)).toMatchObject({
+            isComplete: false,
+            values: { isTimedByPhone: false },
+        });
+        expect(analyzeCapture(module, { samples: gapped }).failureReason).toBe('tooManyGaps');
+    });
+
     test('a stop by hand gives the time by hand, and keeps the detected rises', () => {
         const { results } = analyzeCapture(module, { samples, endS: 13, endReason: 'operator' });
 

@@ -6,6 +6,7 @@ import { DEFAULT_VARIANT } from '../module';
 import type { AssessmentModule, Capture } from '../module';
 import type { AnalysisOutcome, FailureReason, QualityFlag } from '../outcome';
 import { roundToDecimals } from '../risk';
+import { findLowerBound } from '../samples';
 import type { SampleTable } from '../samples';
 import type { Descent, Stand } from './stands';
 import { computeTrunkMotion } from './trunk-motion';
@@ -16,6 +17,10 @@ const TIME_LIMIT_S = 120;
 /** Nobody completes either test faster, so a shorter time is an early press of Stop. */
 const MIN_DURATION_S = 2;
 const MIN_CONFIRMATION_DELAY_S = 0.6;
+/** Acceleration lost in a longer gap can hide a transfer, or move a seat contact by a second. */
+const MAX_GAP_S = 0.25;
+/** The sensors start one after the other, so missing samples mean nothing before this time. */
+const SENSOR_STARTUP_S = 2;
 
 export const transferResultsSchema = z
     .object({
@@ -64,6 +69,16 @@ type Detection<Details> = Omit<TransferEvents<Details>, 'details'> & {
     qualityFlags: QualityFlag[];
 };
 
+function hasLongGap(timestampsS: Float64Array, fromS: number): boolean {
+    const count = timestampsS.length;
+    for (let index = Math.max(findLowerBound(timestampsS, fromS), 1); index < count; index++) {
+        if (timestampsS[index] - timestampsS[index - 1] > MAX_GAP_S) {
+            return true;
+        }
+    }
+    return false;
+}
+
 function* detectEvents<Details>(
     detector: EventDetector<Details>,
     samples: SampleTable,
@@ -76,28 +91,37 @@ function* detectEvents<Details>(
     }
     const motion = computeTrunkMotion(samples, signal);
     yield 0.9;
-    return { ...detector(motion, startS), qualityFlags };
+    const events = detector(motion, startS);
+    const { stands } = events;
+    if (stands.length > 0 && hasLongGap(signal.timeline.timestampsS, stands[0].seatOffS)) {
+        return { stands, lastDescent: null, failureReason: 'tooManyGaps', qualityFlags };
+    }
+    return { ...events, qualityFlags };
 }
 
 /**
- * The events of a running test, whose start tone is at 0 s. It is complete once the signal has gone
- * on after the seat contact for as long as the descent took, and at least 0.6 s: by then later
- * samples hardly move the contact.
+ * Whether the signal has gone on after the seat contact for as long as the descent took, and for at
+ * least 0.6 s. By then later samples hardly move the contact.
  */
+function isConfirmed({ startS, seatContactS }: Descent, latestS: number): boolean {
+    const delayS = Math.max(seatContactS - startS, MIN_CONFIRMATION_DELAY_S);
+    return seatContactS >= MIN_DURATION_S && latestS >= seatContactS + delayS;
+}
+
+/** The state of a running test, whose start tone is at 0 s. */
 export function monitorTransferTest<Details>(
     detector: EventDetector<Details>,
     samples: SampleTable,
 ) {
-    const detection = runToCompletion(detectEvents(detector, samples, 0));
-    if (!detection.lastDescent) {
-        return { ...detection, isComplete: false };
-    }
-    const { startS, seatContactS } = detection.lastDescent;
-    const delayS = Math.max(seatContactS - startS, MIN_CONFIRMATION_DELAY_S);
-    const latestS = samples.t[samples.t.length - 1];
+    const { stands, lastDescent, details, failureReason } = runToCompletion(
+        detectEvents(detector, samples, 0),
+    );
+    const latestS = samples.t.at(-1) ?? 0;
     return {
-        ...detection,
-        isComplete: seatContactS >= MIN_DURATION_S && latestS >= seatContactS + delayS,
+        stands,
+        details,
+        isTimedByPhone: latestS < SENSOR_STARTUP_S || !failureReason,
+        isComplete: lastDescent !== null && isConfirmed(lastDescent, latestS),
     };
 }
 
@@ -116,11 +140,12 @@ export function* analyzeTransferTest<Details extends object>(
         params.sampleRateHz,
     );
     const results = {
-        ...(stands.length > 0 && {
-            firstSeatOffS: stands[0].seatOffS,
-            riseTimestampsS: stands.map(({ midRiseS }) => midRiseS),
-            ...details,
-        }),
+        ...(details &&
+            stands.length > 0 && {
+                firstSeatOffS: stands[0].seatOffS,
+                riseTimestampsS: stands.map(({ midRiseS }) => midRiseS),
+                ...details,
+            }),
         ...(lastDescent && { lastSeatContactS: lastDescent.seatContactS }),
     };
     const timedBy = endReason === 'operator' ? 'operator' : 'phone';

@@ -12,7 +12,7 @@ export interface TugPhase {
     endS: number;
 }
 
-export interface TugEvents {
+interface TugEvents {
     /** The stand that holds the walk is the last; any others were false starts. */
     stands: Stand[];
     /** Null until the subject has sat down after both turns. */

@@ -2,7 +2,7 @@ import { roundToDecimals } from '../risk';
 import { findPeakIndex, FRAME_RATE_HZ, getFrameTimeS, integrateFrames } from './frames';
 import { applyLowPass } from '../signal/butterworth';
 
-export interface Turn {
+interface Turn {
     startS: number;
     /** Null while the turn is in progress. */
     endS: number | null;
