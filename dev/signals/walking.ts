@@ -18,7 +18,7 @@ export interface WalkOptions extends SamplingOptions {
     standingIntervalsS?: [startS: number, endS: number][];
 }
 
-export interface Walk {
+interface Walk {
     samples: SampleTable;
     contactTimestampsS: number[];
 }

@@ -2,11 +2,13 @@ import { z } from 'zod';
 
 import { dynamicModule } from '@/analysis/modules/dynamic';
 import type { DynamicResults } from '@/analysis/modules/dynamic';
+import { posturalModule } from '@/analysis/modules/postural';
 import { walkingModule } from '@/analysis/modules/walking';
 import { computeMean } from '@/analysis/signal/statistics';
 
 import type { Figure } from './figure';
 import type { Recording } from './manifest';
+import { PERTURBATIONS } from './perturbations';
 import { scoreSteps } from './step-scoring';
 import { CHAOTIC_MAPS, estimateMapExponent } from '../../dev/reference/chaotic-maps';
 import { analyzeCapture } from '../../dev/signals/capture';
@@ -30,6 +32,7 @@ type Scale = Omit<Figure, 'name' | 'value' | 'target' | 'regressionLimit'>;
 const F1: Scale = { unit: '', decimals: 4, direction: 'higherIsBetter' };
 const PERCENT: Scale = { unit: '%', decimals: 2, direction: 'lowerIsBetter' };
 const MILLISECONDS: Scale = { unit: 'ms', decimals: 1, direction: 'lowerIsBetter' };
+const COUNT: Scale = { unit: '', decimals: 0, direction: 'lowerIsBetter' };
 const EXPONENT: Scale = { unit: '', decimals: 3, direction: 'lowerIsBetter' };
 
 const findMaximum = (values: number[]) => Math.max(...values);
@@ -79,6 +82,43 @@ function validateContinuousSteps(walks: AnalyzedWalk[]): Figure[] {
         createFigure('Stride time error, mean', strideTimeError, MILLISECONDS, [12, 11]),
     ];
     return scores.length > 0 ? figures : [];
+}
+
+/** The same walks as another subject or another phone would have recorded them. */
+function validatePerturbedSteps(walks: AnalyzedWalk[]): Figure[] {
+    const scoredWalks = walks.filter(({ truth }) => truth.initialContactTimestampsS);
+    return (scoredWalks.length > 0 ? PERTURBATIONS : []).map(
+        ({ name, timeScale = 1, perturbSamples }) => {
+            const f1Scores = scoredWalks.map(({ samples, truth }) => {
+                const perturbed = { ...samples, ...perturbSamples?.(samples) };
+                perturbed.t = perturbed.t.map((timeS) => timeS * timeScale);
+                const { results } = analyzeCapture(dynamicModule, { samples: perturbed });
+                const detectedS = results?.initialContactTimestampsS?.map(
+                    (timeS) => timeS / timeScale,
+                );
+                return scoreSteps(detectedS ?? [], truth.initialContactTimestampsS!).f1;
+            });
+            return createFigure(
+                `Step F1, mean, ${name}`,
+                computeMean(f1Scores),
+                F1,
+                [0.995, 0.995],
+            );
+        },
+    );
+}
+
+function validateStanding(recordings: Recording[]): Figure[] {
+    const stepCounts = recordings
+        .filter(({ module }) => module === posturalModule.id)
+        .map((recording) => analyzeWalk(recording).results.stepCount ?? NaN);
+    const figure = createFigure(
+        'Steps while standing, worst',
+        findMaximum(stepCounts),
+        COUNT,
+        [0, 0],
+    );
+    return stepCounts.length > 0 ? [figure] : [];
 }
 
 function validateTimedWalkSteps(walks: AnalyzedWalk[]): Figure[] {
@@ -142,7 +182,9 @@ export function validateGait(recordings: Recording[]): Figure[] {
     );
     const figures = [
         ...validateContinuousSteps(continuousWalks),
+        ...validatePerturbedSteps(continuousWalks),
         ...validateTimedWalkSteps(timedWalks),
+        ...validateStanding(recordings),
         ...validateStepCounts(continuousWalks),
         ...validateLiveCount(continuousWalks),
         ...validateExponents(continuousWalks),

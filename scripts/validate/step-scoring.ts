@@ -2,7 +2,7 @@ import { computeIntervalsS } from '@/analysis/gait/runs';
 import { computeMean } from '@/analysis/signal/statistics';
 
 /** A measure that the detected contacts cannot support is NaN. */
-export interface StepScore {
+interface StepScore {
     f1: number;
     cadenceErrorPercent: number;
     /** Mean absolute error over the strides whose two ends are paired. */

@@ -11,12 +11,12 @@ import { GRID_RATE_HZ } from '../signal/resample';
 import { subtractMean } from '../signal/series';
 import { computeMean } from '../signal/statistics';
 
-export interface StrideWindow {
+interface StrideWindow {
     startS: number;
     endS: number;
 }
 
-export interface GaitExponent {
+interface GaitExponent {
     /** Per stride. */
     lyapunovExponent: number;
     windowExponents: number[];
