@@ -36,7 +36,10 @@ module.exports = defineConfig([
     expoConfig,
     prettierConfig,
     {
-        settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+        settings: {
+            'import/internal-regex': '^@/',
+            'import/resolver': { typescript: { project: './tsconfig.json' } },
+        },
         rules: {
             // The type checker covers these, and they parse every imported package.
             'import/namespace': 'off',
@@ -46,7 +49,6 @@ module.exports = defineConfig([
                 'error',
                 {
                     groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-                    pathGroups: [{ pattern: '@/**', group: 'internal' }],
                     alphabetize: { order: 'asc' },
                     'newlines-between': 'always',
                 },

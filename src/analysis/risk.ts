@@ -1,11 +1,14 @@
+import { z } from 'zod';
+
 export const RISK_LEVELS = ['low', 'moderate', 'high'] as const;
 export type RiskLevel = (typeof RISK_LEVELS)[number];
 
 /** Metric values at which the moderate band meets the low band and the high band. */
-export interface RiskThresholds {
-    lowRiskLimit: number;
-    highRiskLimit: number;
-}
+export const riskThresholdsSchema = z.object({
+    lowRiskLimit: z.number(),
+    highRiskLimit: z.number(),
+});
+export type RiskThresholds = z.infer<typeof riskThresholdsSchema>;
 
 export interface RiskScale {
     direction: 'higherIsBetter' | 'lowerIsBetter';

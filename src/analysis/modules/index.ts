@@ -1,9 +1,19 @@
 import type { AssessmentModule, ModuleParams, ModuleResults } from '../module';
 import { abcModule } from './abc';
+import { chairStandModule } from './chair-stand';
+import { dynamicModule } from './dynamic';
 import { posturalModule } from './postural';
+import { tugModule } from './tug';
 import { walkingModule } from './walking';
 
-const DECLARATIONS = [abcModule, walkingModule, posturalModule] as const;
+const DECLARATIONS = [
+    abcModule,
+    walkingModule,
+    posturalModule,
+    dynamicModule,
+    tugModule,
+    chairStandModule,
+] as const;
 
 export type ModuleId = (typeof DECLARATIONS)[number]['id'];
 export type RegisteredModule = AssessmentModule<ModuleParams, ModuleResults, unknown, ModuleId>;

@@ -1,0 +1,25 @@
+import type { HistoryEntry } from './entry';
+import { getStanceKey, STANCES, stanceSchema } from '../sway/stance';
+import type { Stance } from '../sway/stance';
+
+export const SEQUENCE_TRIAL_DURATION_S = 30;
+
+/** The four conditions of the mCTSIB, in order. The first is the reference for the ratios. */
+const SEQUENCE_STANCES = STANCES.filter(({ feet }) => feet === 'apart');
+
+export interface Trial {
+    stance: Stance;
+    /** The latest attempt, if there is one. */
+    entry: HistoryEntry | undefined;
+}
+
+/** `history` is newest first, so a repeated trial replaces the earlier attempt. */
+export function listTrials(history: HistoryEntry[], sequenceId: string): Trial[] {
+    const entries = history.filter((entry) => entry.sequenceId === sequenceId);
+    return SEQUENCE_STANCES.map((stance) => ({
+        stance,
+        entry: entries.find(
+            ({ params }) => getStanceKey(stanceSchema.parse(params)) === getStanceKey(stance),
+        ),
+    }));
+}

@@ -1,0 +1,146 @@
+import { and, count, eq, inArray, sql } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { assessments, uploads } from '@/db/schema';
+
+import { insertExportRecord, updateExportRecord } from './export-records';
+import type { ExportError, ExportStatus } from './export-records';
+
+export interface PendingUpload {
+    id: number;
+    exportId: string;
+    assessmentId: string;
+    fileName: string;
+    filePath: string;
+}
+
+export interface UploadAttempt {
+    status: Exclude<ExportStatus, 'cancelled'>;
+    error: ExportError | null;
+}
+
+/** An export takes the first of these statuses that any of its files has. */
+const STATUS_PRECEDENCE: ExportStatus[] = ['pending', 'failed', 'cancelled', 'done'];
+
+/** Derives a cloud export's status and files from its upload rows. */
+export function refreshCloudExport(database: Database, exportId: string): void {
+    const rows = database
+        .select({ assessmentId: uploads.assessmentId, status: uploads.status })
+        .from(uploads)
+        .where(eq(uploads.exportId, exportId))
+        .all();
+    const status =
+        STATUS_PRECEDENCE.find((candidate) => rows.some((row) => row.status === candidate)) ??
+        'cancelled';
+    updateExportRecord(database, exportId, {
+        status,
+        assessmentIds: rows.map((row) => row.assessmentId),
+        ...((status === 'done' || status === 'cancelled') && { error: null }),
+    });
+}
+
+export function enqueueUploads(
+    database: Database,
+    { id, subjectId, assessmentIds }: { id: string; subjectId: string; assessmentIds: string[] },
+): void {
+    database.transaction((transaction) => {
+        insertExportRecord(transaction, {
+            id,
+            subjectId,
+            assessmentIds,
+            content: 'recordings',
+            destination: 'cloud',
+            status: 'pending',
+            error: null,
+        });
+        for (const assessmentId of assessmentIds) {
+            transaction
+                .insert(uploads)
+                .values({ exportId: id, assessmentId, status: 'pending' })
+                .run();
+        }
+    });
+}
+
+/** The pending file with the fewest attempts, so that one failing file cannot block the others. */
+export function findNextUpload(database: Database): PendingUpload | undefined {
+    const { id, exportId, assessmentId } = uploads;
+    const { fileName, filePath } = assessments;
+    return database
+        .select({ id, exportId, assessmentId, fileName, filePath })
+        .from(uploads)
+        .innerJoin(assessments, eq(assessments.id, assessmentId))
+        .where(eq(uploads.status, 'pending'))
+        .orderBy(uploads.attemptCount, id)
+        .limit(1)
+        .get();
+}
+
+export function countPendingUploads(database: Database): number {
+    const [{ pendingCount }] = database
+        .select({ pendingCount: count() })
+        .from(uploads)
+        .where(eq(uploads.status, 'pending'))
+        .all();
+    return pendingCount;
+}
+
+export function isDelivered(database: Database, assessmentId: string, endpointUrl: string) {
+    return database
+        .select({ status: uploads.status })
+        .from(uploads)
+        .where(and(eq(uploads.assessmentId, assessmentId), eq(uploads.endpointUrl, endpointUrl)))
+        .all()
+        .some(({ status }) => status === 'done');
+}
+
+/** A retryable attempt leaves the status alone: the export may have been cancelled meanwhile. */
+export function recordUploadAttempt(
+    database: Database,
+    { id, exportId }: PendingUpload,
+    endpointUrl: string,
+    { status, error }: UploadAttempt,
+): void {
+    database.transaction((transaction) => {
+        transaction
+            .update(uploads)
+            .set({
+                endpointUrl,
+                attemptCount: sql`${uploads.attemptCount} + 1`,
+                ...(status !== 'pending' && { status }),
+            })
+            .where(eq(uploads.id, id))
+            .run();
+        if (error) {
+            updateExportRecord(transaction, exportId, { error });
+        }
+        refreshCloudExport(transaction, exportId);
+    });
+}
+
+/** Retries (`pending`) or cancels every file of an export that has not been delivered. */
+export function setUndeliveredStatus(
+    database: Database,
+    exportId: string,
+    status: 'pending' | 'cancelled',
+): void {
+    const isUndelivered = inArray(uploads.status, ['pending', 'failed', 'cancelled']);
+    database.transaction((transaction) => {
+        transaction
+            .update(uploads)
+            .set({ status, attemptCount: 0 })
+            .where(and(eq(uploads.exportId, exportId), isUndelivered))
+            .run();
+        updateExportRecord(transaction, exportId, { error: null });
+        refreshCloudExport(transaction, exportId);
+    });
+}
+
+export function listCloudExportIds(database: Database, assessmentId: string): string[] {
+    return database
+        .selectDistinct({ exportId: uploads.exportId })
+        .from(uploads)
+        .where(eq(uploads.assessmentId, assessmentId))
+        .all()
+        .map(({ exportId }) => exportId);
+}
