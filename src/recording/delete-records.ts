@@ -1,0 +1,41 @@
+import { deleteAssessmentRow, listAssessmentFiles } from '@/crud/assessments';
+import type { Assessment } from '@/crud/assessments';
+import { insertPendingDeletion } from '@/crud/pending-file-deletions';
+import { deleteSubjectRow } from '@/crud/subjects';
+import { listCloudExportIds, refreshCloudExport } from '@/crud/uploads';
+import type { AppServices, Database } from '@/db/database';
+
+import { getSubjectDraftDirectory } from './drafts';
+import { attemptCleanup, removeDeletedData } from './file-cleanup';
+
+/** The rows go first, in one transaction that also marks the files, so no row outlives its file. */
+async function deleteWithFiles(
+    services: AppServices,
+    paths: string[],
+    deleteRows: (transaction: Database) => void,
+): Promise<void> {
+    services.database.transaction((transaction) => {
+        paths.forEach((path) => insertPendingDeletion(transaction, path));
+        deleteRows(transaction);
+    });
+    await attemptCleanup(() => removeDeletedData(services, paths));
+}
+
+export function deleteAssessment(services: AppServices, assessment: Assessment): Promise<void> {
+    return deleteWithFiles(services, [assessment.filePath], (transaction) => {
+        const exportIds = listCloudExportIds(transaction, assessment.id);
+        deleteAssessmentRow(transaction, assessment);
+        exportIds.forEach((exportId) => refreshCloudExport(transaction, exportId));
+    });
+}
+
+export function deleteSubject(services: AppServices, subjectId: string): Promise<void> {
+    const filePaths = listAssessmentFiles(services.database, subjectId).map(
+        ({ filePath }) => filePath,
+    );
+    return deleteWithFiles(
+        services,
+        [...filePaths, getSubjectDraftDirectory(subjectId)],
+        (transaction) => deleteSubjectRow(transaction, subjectId),
+    );
+}
