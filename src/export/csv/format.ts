@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import type { Computation } from '@/analysis/computation';
-import type { Answers } from '@/analysis/module';
+import type { Answers, Capture } from '@/analysis/module';
 import { SAMPLE_COLUMNS } from '@/analysis/samples';
 import type { SampleTable } from '@/analysis/samples';
 
@@ -29,7 +29,7 @@ function formatSampleRange(columns: Float64Array[], startIndex: number, endIndex
 }
 
 /** The header and one line per sample. A missing channel is an empty cell. */
-export function* formatSamples(samples: SampleTable): Computation<string> {
+function* formatSamples(samples: SampleTable): Computation<string> {
     const columns = SAMPLE_COLUMNS.map((column) => samples[column]);
     const rowCount = samples.t.length;
     const chunks = [formatRows([[...SAMPLE_COLUMNS]])];
@@ -41,8 +41,13 @@ export function* formatSamples(samples: SampleTable): Computation<string> {
     return chunks.join('');
 }
 
-export function formatAnswers(answers: Answers): string {
+function formatAnswers(answers: Answers): string {
     return formatRows([[...ANSWER_COLUMNS], ...answers.map((value, index) => [index + 1, value])]);
+}
+
+/** The raw data of a recording or a questionnaire, with its header. */
+export function* formatCaptureRows({ samples, answers }: Capture): Computation<string> {
+    return answers.length > 0 ? formatAnswers(answers) : yield* formatSamples(samples);
 }
 
 export function formatSummary(summary: Summary): string {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { parseDecimal } from '@/analysis/decimal';
 import { END_REASONS, getModuleVariant } from '@/analysis/module';
 import type { AssessmentModule, Capture, ModuleParams } from '@/analysis/module';
+import { riskThresholdsSchema } from '@/analysis/risk';
 import type { RiskThresholds } from '@/analysis/risk';
 import { buildTimeline } from '@/analysis/signal/timeline';
 
@@ -97,7 +98,9 @@ export function readThresholds(
     params: ModuleParams,
     summary: SummaryText,
 ): RiskThresholds {
-    const schema = z.object({ lowRiskLimit: z.number(), highRiskLimit: z.number() });
     const defaults = module.defaultThresholds[getModuleVariant(module, params)];
-    return parseRows(schema, 'thresholds', { ...defaults, ...readGroup('thresholds', summary) });
+    return parseRows(riskThresholdsSchema, 'thresholds', {
+        ...defaults,
+        ...readGroup('thresholds', summary),
+    });
 }

@@ -1,0 +1,78 @@
+import { computeChanges } from '@/analysis/history/change';
+import { isOutdated } from '@/analysis/history/overall-risk';
+import { getMetricValue } from '@/analysis/module';
+import { getModule } from '@/analysis/modules';
+import { drawGaugeBands, drawGaugeMarker, getGaugeReading } from '@/charts/gauge';
+import { drawTrendChart } from '@/charts/trend-chart';
+import type { Assessment } from '@/crud/assessments';
+import type { SubjectRecord } from '@/crud/subject-record';
+import type { Database } from '@/db/database';
+import { t } from '@/locale';
+import { describeChange } from '@/locale/describe-history';
+import { describeInterpretation, describeParams, getMetricLabel } from '@/locale/describe-result';
+import { formatFullDate, formatMetric, joinParts, shortenText } from '@/locale/format';
+
+import { buildTrend } from '../build-trend';
+import { html, renderDrawing } from './html';
+
+const GAUGE_WIDTH = 200;
+const TREND_SIZE = { width: 330, height: 135 };
+const MAX_NOTE_LENGTH = 160;
+
+function renderGauge(assessment: Assessment) {
+    const reading = getGaugeReading(assessment);
+    if (!reading) {
+        return html`<b>${t('report.noRisk')}</b>`;
+    }
+    const bands = drawGaugeBands(reading, GAUGE_WIDTH);
+    const shapes = [...bands.shapes, ...drawGaugeMarker(reading.score, GAUGE_WIDTH).shapes];
+    return html`${renderDrawing({ ...bands, shapes })}
+        <p class="value">${Math.round(reading.score)}</p>
+        <b>${t('report.risk', { level: t(`levels.${reading.level}`) })}</b>`;
+}
+
+function describeSecondaryMetrics({ moduleId, results }: Assessment): string {
+    return joinParts(
+        ...getModule(moduleId).secondaryMetrics.map((metric) => {
+            const value = getMetricValue(results, metric);
+            return (
+                value !== null &&
+                `${getMetricLabel(moduleId, metric)} ${formatMetric(value, metric)}`
+            );
+        }),
+    );
+}
+
+/** One module: its gauge, its latest result in words, and its trend. */
+export function renderResultSection(
+    database: Database,
+    record: SubjectRecord,
+    assessment: Assessment,
+) {
+    const { moduleId, startedAt, params, qualityFlags, note } = assessment;
+    const trend = buildTrend(database, record, assessment);
+    const changes = computeChanges(record.history, assessment).map((change) =>
+        describeChange(change, formatFullDate),
+    );
+    const context = joinParts(
+        formatFullDate(startedAt),
+        isOutdated(assessment, new Date()) && t('overall.outdated'),
+        describeParams(params),
+    );
+
+    return html`<section class="columns result">
+        <div class="gauge">${renderGauge(assessment)}</div>
+        <div class="fill">
+            <h3>${t(`modules.${moduleId}.title`)}</h3>
+            <p class="muted">${context}</p>
+            <p><b>${describeInterpretation(assessment)}</b></p>
+            <p class="muted">${describeSecondaryMetrics(assessment)}</p>
+            ${changes.map(({ title, verdict }) => html`<p>${title}: ${verdict.toLowerCase()}</p>`)}
+            ${qualityFlags.map((flag) => html`<p><i>${t(`qualityFlags.${flag}`)}</i></p>`)}
+            ${note && html`<p>${t('result.note')}: ${shortenText(note, MAX_NOTE_LENGTH)}</p>`}
+        </div>
+        <div class="trend">
+            ${trend && renderDrawing(drawTrendChart(trend, TREND_SIZE.width, TREND_SIZE.height))}
+        </div>
+    </section>`;
+}
