@@ -1,0 +1,70 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { ColorName } from '@/theme/tokens';
+
+import { Icon } from './icon';
+import { Column, Row } from './stack';
+import { Text } from './text';
+import { Touchable } from './touchable';
+import type { TouchableProps } from './touchable';
+
+interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
+    title: string;
+    subtitle?: string;
+    icon?: LucideIcon;
+    color?: ColorName;
+    /** Muted text at the end of the row. */
+    value?: string;
+    /** A badge at the end of the row. It moves under the title when the text is large. */
+    badge?: ReactNode;
+    /** A control or an icon at the very end. A pressable row without a badge gets a chevron. */
+    accessory?: ReactNode;
+}
+
+export function ListRow(props: ListRowProps) {
+    const { title, subtitle, icon, color = 'text', value, badge, accessory, ...touchable } = props;
+    const hasChevron = touchable.onPress && !badge && accessory === undefined;
+    const content = (
+        <Row gap={3} style={styles.row}>
+            {icon && <Icon icon={icon} size={22} color={color} />}
+            <Row fill spread gap={2}>
+                <Column gap={0.5} style={styles.text(subtitle !== undefined && !badge && !value)}>
+                    <Text variant="strong" color={color}>
+                        {title}
+                    </Text>
+                    {subtitle && (
+                        <Text variant="detail" color="muted">
+                            {subtitle}
+                        </Text>
+                    )}
+                </Column>
+                {value && <Text color="muted">{value}</Text>}
+                {badge}
+            </Row>
+            {hasChevron ? <Icon icon={ChevronRight} color="muted" /> : accessory}
+        </Row>
+    );
+    return touchable.onPress ? <Touchable {...touchable}>{content}</Touchable> : content;
+}
+
+/** A row of a metrics table, read out as one element. */
+export function ValueRow({ label, value }: { label: string; value: string }) {
+    return (
+        <View accessible>
+            <Row spread gap={3} style={styles.valueRow}>
+                <Text color="muted">{label}</Text>
+                <Text variant="strong">{value}</Text>
+            </Row>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create((theme) => ({
+    row: { minHeight: theme.size.pill, paddingVertical: theme.space(3) },
+    text: (fillsRow: boolean) => ({ flexGrow: fillsRow ? 1 : 0, flexShrink: 1 }),
+    valueRow: { paddingVertical: theme.space(3.5) },
+}));
