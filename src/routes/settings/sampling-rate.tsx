@@ -1,0 +1,1 @@
+export { SampleRateScreen as default } from '@/screens/settings/choice-screens';

@@ -1,0 +1,1 @@
+export { SensorCheckScreen as default } from '@/screens/settings/sensor-check';

@@ -1,0 +1,1 @@
+export { ThresholdsEditorScreen as default } from '@/screens/settings/thresholds/editor';

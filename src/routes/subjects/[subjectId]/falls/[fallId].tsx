@@ -1,0 +1,1 @@
+export { EditFallScreen as default } from '@/screens/falls/fall-form';

@@ -1,0 +1,1 @@
+export { FallsScreen as default } from '@/screens/falls';

@@ -1,0 +1,1 @@
+export { NewFallScreen as default } from '@/screens/falls/fall-form';

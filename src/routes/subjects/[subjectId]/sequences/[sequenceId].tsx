@@ -1,0 +1,1 @@
+export { SequenceSummaryScreen as default } from '@/screens/sequence/summary';

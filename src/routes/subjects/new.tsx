@@ -1,0 +1,1 @@
+export { NewSubjectScreen as default } from '@/screens/subject-form';

@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import Bandage from 'lucide-react-native/icons/bandage';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { PillButton } from '@/components/buttons/pill-button';
+import { Badge } from '@/components/feedback/badge';
+import { StateView } from '@/components/feedback/state-view';
+import { SubjectGate } from '@/components/feedback/subject-gate';
+import { ListScreen } from '@/components/layout/list-screen';
+import { ListRow } from '@/components/primitives/list-row';
+import type { Fall } from '@/crud/falls';
+import { t } from '@/locale';
+import { formatFullDate } from '@/locale/format';
+
+function renderFall({ id, subjectId, date, isInjurious, note }: Fall) {
+    return (
+        <ListRow
+            title={formatFullDate(date)}
+            subtitle={note}
+            badge={
+                isInjurious ? (
+                    <Badge icon={Bandage} tone="high" label={t('falls.injured')} />
+                ) : (
+                    <Badge icon={Minus} tone="neutral" label={t('falls.notInjured')} />
+                )
+            }
+            onPress={() => router.navigate(`/subjects/${subjectId}/falls/${id}`)}
+        />
+    );
+}
+
+export function FallsScreen() {
+    return (
+        <SubjectGate>
+            {({ subject, falls }) => (
+                <ListScreen
+                    caption={subject.code}
+                    title={t('falls.title')}
+                    subtitle={t('falls.rule')}
+                    items={falls}
+                    renderItem={renderFall}
+                    emptyState={
+                        <StateView icon={Bandage} {...t('falls.empty', { returnObjects: true })} />
+                    }
+                    footer={
+                        <PillButton
+                            icon={Plus}
+                            label={t('falls.add')}
+                            onPress={() => router.navigate(`/subjects/${subject.id}/falls/new`)}
+                        />
+                    }
+                />
+            )}
+        </SubjectGate>
+    );
+}

@@ -1,0 +1,97 @@
+import Slider from '@react-native-community/slider';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useUnistyles } from 'react-native-unistyles';
+
+import { ABC_ANSWER_SCALE } from '@/analysis/modules/abc';
+import { RoundButton } from '@/components/buttons/round-button';
+import { Card } from '@/components/primitives/card';
+import { Column, Row } from '@/components/primitives/stack';
+import { Text } from '@/components/primitives/text';
+import { useServices } from '@/hooks/use-services';
+import { t } from '@/locale';
+
+interface ConfidenceInputProps {
+    /** Null until the subject has set a value. */
+    value: number | null;
+    onChange: (value: number) => void;
+}
+
+const { min, max, step } = ABC_ANSWER_SCALE;
+const MIDPOINT = (min + max) / 2;
+const BUTTON_DIAMETER = 60;
+const THUMB_SIZE = 36;
+
+export function ConfidenceInput({ value, onChange }: ConfidenceInputProps) {
+    const { colors } = useUnistyles().theme;
+    const { feedback } = useServices();
+
+    const setValue = (nextValue: number) => {
+        if (nextValue !== value) {
+            feedback.vibrate('selection');
+            onChange(nextValue);
+        }
+    };
+    // The first press of either button sets the midpoint, where the slider rests.
+    const changeBy = (difference: number) =>
+        setValue(value === null ? MIDPOINT : value + difference);
+
+    return (
+        <Card>
+            <Row gap={1}>
+                <RoundButton
+                    icon={Minus}
+                    background="raised"
+                    diameter={BUTTON_DIAMETER}
+                    label={t('common.decrease')}
+                    disabled={value === min}
+                    onPress={() => changeBy(-step)}
+                />
+                <Column fill aria-live="polite">
+                    {value === null ? (
+                        <Text
+                            variant="label"
+                            color="muted"
+                            align="center"
+                            maxFontSizeMultiplier={1.3}
+                        >
+                            {t('questionnaire.unanswered')}
+                        </Text>
+                    ) : (
+                        <Text variant="score" align="center" numberOfLines={1}>
+                            {value}
+                            <Text variant="heading">{t('units.percent')}</Text>
+                        </Text>
+                    )}
+                </Column>
+                <RoundButton
+                    icon={Plus}
+                    background="raised"
+                    diameter={BUTTON_DIAMETER}
+                    label={t('common.increase')}
+                    disabled={value === max}
+                    onPress={() => changeBy(step)}
+                />
+            </Row>
+            <Slider
+                accessibilityLabel={t('questionnaire.slider')}
+                tapToSeek
+                minimumValue={min}
+                maximumValue={max}
+                step={step}
+                value={value ?? MIDPOINT}
+                onValueChange={setValue}
+                onSlidingComplete={setValue}
+                thumbSize={THUMB_SIZE}
+                thumbTintColor={value === null ? colors.figure : colors.text}
+                minimumTrackTintColor={value === null ? colors.grid : colors.accent}
+                maximumTrackTintColor={colors.grid}
+                style={{ height: 56 }}
+            />
+            <Row spread gap={2}>
+                <Text color="muted">{t('abcPrompts.minimumLabel')}</Text>
+                <Text color="muted">{t('abcPrompts.maximumLabel')}</Text>
+            </Row>
+        </Card>
+    );
+}

@@ -1,0 +1,102 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+
+import { DeleteButton } from '@/components/buttons/delete-button';
+import { PillButton } from '@/components/buttons/pill-button';
+import { Notice } from '@/components/feedback/notice';
+import { QueryGate } from '@/components/feedback/query-gate';
+import { Screen } from '@/components/layout/screen';
+import { Group } from '@/components/primitives/group';
+import { ListRow } from '@/components/primitives/list-row';
+import type { Assessment } from '@/crud/assessments';
+import type { SubjectRecord } from '@/crud/subject-record';
+import { goBack } from '@/hooks/navigation';
+import { useAssessment } from '@/hooks/use-records';
+import { t } from '@/locale';
+import { describeParams } from '@/locale/describe-result';
+import { capitalizeText, formatDateTime, joinParts } from '@/locale/format';
+import { deleteAssessment } from '@/recording/delete-records';
+
+import { ExportSheet } from '../export-sheet';
+import { MODULE_VIEWS } from '../modules';
+import { MetricsTable } from './metrics-table';
+import { NoteSheet } from './note-sheet';
+import { VerdictCard } from './verdict-card';
+import { ChangeList } from '../progress/change-list';
+
+function Result({ assessment, record }: { assessment: Assessment; record: SubjectRecord }) {
+    const { id, subjectId, moduleId, note, sequenceId } = assessment;
+    const view = MODULE_VIEWS[moduleId];
+    const [openSheet, setOpenSheet] = useState<'export' | 'note' | null>(null);
+    const closeSheet = () => setOpenSheet(null);
+
+    return (
+        <Screen
+            caption={joinParts(record.subject.code, formatDateTime(assessment.startedAt))}
+            title={t(`modules.${moduleId}.title`)}
+            subtitle={capitalizeText(describeParams(assessment.params))}
+            right={
+                <DeleteButton
+                    label={t('result.delete')}
+                    confirmation={t('result.confirmDelete', { returnObjects: true })}
+                    onDelete={(services) => deleteAssessment(services, assessment)}
+                    onDeleted={goBack}
+                />
+            }
+            footer={
+                <PillButton
+                    icon={Share}
+                    label={t('exporting.action')}
+                    onPress={() => setOpenSheet('export')}
+                />
+            }
+        >
+            <VerdictCard assessment={assessment} />
+            {assessment.qualityFlags.map((flag) => (
+                <Notice key={flag} message={t(`qualityFlags.${flag}`)} />
+            ))}
+            <MetricsTable assessment={assessment} />
+            <ChangeList entry={assessment} record={record} />
+            <view.ResultDetails assessment={assessment} />
+            <Group>
+                {sequenceId && (
+                    <ListRow
+                        icon={ListOrdered}
+                        title={t('result.sequence')}
+                        onPress={() =>
+                            router.navigate(`/subjects/${subjectId}/sequences/${sequenceId}`)
+                        }
+                    />
+                )}
+                <ListRow
+                    icon={NotebookPen}
+                    title={t(note ? 'result.note' : 'result.addNote')}
+                    subtitle={note}
+                    onPress={() => setOpenSheet('note')}
+                />
+                <ListRow
+                    icon={FileSpreadsheet}
+                    title={t('result.file')}
+                    subtitle={`${assessment.fileName}.csv`}
+                />
+            </Group>
+            {openSheet === 'export' && (
+                <ExportSheet subjectId={subjectId} assessmentIds={[id]} onClose={closeSheet} />
+            )}
+            {openSheet === 'note' && <NoteSheet assessment={assessment} onClose={closeSheet} />}
+        </Screen>
+    );
+}
+
+export function ResultScreen() {
+    const { assessmentId } = useLocalSearchParams<{ assessmentId: string }>();
+    return (
+        <QueryGate query={useAssessment(assessmentId)}>
+            {(data) => <Result key={assessmentId} {...data} />}
+        </QueryGate>
+    );
+}

@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import Play from 'lucide-react-native/icons/play';
+
+import { computeChanges } from '@/analysis/history/change';
+import type { HistoryEntry } from '@/analysis/history/entry';
+import { isOutdated } from '@/analysis/history/overall-risk';
+import type { RegisteredModule } from '@/analysis/modules';
+import { Badge, RiskBadge } from '@/components/feedback/badge';
+import { Icon } from '@/components/primitives/icon';
+import { Quantity } from '@/components/primitives/quantity';
+import { Column, Row } from '@/components/primitives/stack';
+import { Text } from '@/components/primitives/text';
+import { Tile } from '@/components/primitives/tiles';
+import type { SubjectRecord } from '@/crud/subject-record';
+import { t } from '@/locale';
+import { describeChange } from '@/locale/describe-history';
+import { describeOutcome, getBadgeLevel } from '@/locale/describe-result';
+import { capitalizeText, formatDate, formatNumber, getUnit, joinParts } from '@/locale/format';
+
+import { MODULE_VIEWS } from '../modules';
+import { ChangeIcon } from '../progress/change-list';
+
+interface ModuleCardProps {
+    module: RegisteredModule;
+    record: SubjectRecord;
+}
+
+function describeAge(entry: HistoryEntry): string {
+    const isOld = isOutdated(entry, new Date());
+    return joinParts(capitalizeText(formatDate(entry.startedAt)), isOld && t('overall.outdated'));
+}
+
+/** The module's latest result and its direction. Pressing it opens the module's setup. */
+export function ModuleCard({ module, record: { subject, history } }: ModuleCardProps) {
+    const name = t(`modules.${module.id}.name`);
+    const entry = history.find(({ moduleId }) => moduleId === module.id);
+    const change = entry && computeChanges(history, entry).at(-1);
+    const label = joinParts(
+        t('subjectDetail.startModule', { name }),
+        entry &&
+            joinParts(
+                describeOutcome(entry),
+                t(`levels.${getBadgeLevel(entry)}`),
+                describeAge(entry),
+            ),
+        change && describeChange(change).title,
+    );
+
+    return (
+        <Tile
+            label={label}
+            onPress={() => router.navigate(`/subjects/${subject.id}/setup/${module.id}`)}
+        >
+            <Row gap={1.5}>
+                <Icon icon={MODULE_VIEWS[module.id].icon} size={18} color="muted" />
+                <Text variant="label" color="muted">
+                    {name}
+                </Text>
+            </Row>
+            <Column fill>
+                {entry && entry.primaryValue !== null ? (
+                    <Quantity
+                        value={formatNumber(entry.primaryValue, module.primaryMetric)}
+                        unit={getUnit(module.primaryMetric)}
+                    />
+                ) : (
+                    <Text variant={entry ? 'strong' : 'detail'}>
+                        {entry ? describeOutcome(entry) : t(`modules.${module.id}.purpose`)}
+                    </Text>
+                )}
+                {entry && (
+                    <Text variant="detail" color="muted">
+                        {describeAge(entry)}
+                    </Text>
+                )}
+            </Column>
+            <Row spread style={{ marginTop: 4 }}>
+                {entry ? (
+                    <RiskBadge level={getBadgeLevel(entry)} />
+                ) : (
+                    <Badge icon={Play} tone="accent" label={t('setup.start')} />
+                )}
+                {change && <ChangeIcon change={change} />}
+            </Row>
+        </Tile>
+    );
+}

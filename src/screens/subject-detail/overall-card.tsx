@@ -1,0 +1,33 @@
+import { RiskBadge } from '@/components/feedback/badge';
+import { Card } from '@/components/primitives/card';
+import { Column, Row } from '@/components/primitives/stack';
+import { Text } from '@/components/primitives/text';
+import type { SubjectRecord } from '@/crud/subject-record';
+import { t } from '@/locale';
+import { describeOverallRisk } from '@/locale/describe-history';
+
+export function OverallCard({ record }: { record: SubjectRecord }) {
+    const { level, reasons, fallCount } = describeOverallRisk(record);
+    return (
+        <Card>
+            <Row spread gap={2}>
+                <Column gap={0.5}>
+                    <Text variant="strong" role="heading">
+                        {t('overall.title')}
+                    </Text>
+                    <Text variant="detail" color="muted">
+                        {fallCount}
+                    </Text>
+                </Column>
+                <RiskBadge level={level} />
+            </Row>
+            <Column gap={1}>
+                {reasons.map((reason) => (
+                    <Text key={reason} variant="detail">
+                        {reason}
+                    </Text>
+                ))}
+            </Column>
+        </Card>
+    );
+}
