@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
 
 import { createBrowserSharing } from './browser/sharing';
 import { openBrowserStorage } from './browser/storage';
@@ -11,6 +11,18 @@ Object.assign(TextInput.State, {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });
 
+// react-native-web has no native alerts or keyboard to restyle, and lacks this function.
+Object.assign(Appearance, { setColorScheme: () => {} });
+
+function pickCsvText(): Promise<string | null> {
+    const input = Object.assign(document.createElement('input'), { type: 'file', accept: '.csv' });
+    return new Promise((resolve) => {
+        input.onchange = () => resolve(input.files?.[0].text() ?? null);
+        input.oncancel = () => resolve(null);
+        input.click();
+    });
+}
+
 /** Fakes for every service, with the data kept in IndexedDB. */
 export async function openBrowserRuntime(faults: FaultStore, dialogs: FakeDialogs) {
     const { stores, clearStorage } = await openBrowserStorage();
@@ -19,6 +31,7 @@ export async function openBrowserRuntime(faults: FaultStore, dialogs: FakeDialog
 
     return {
         services: { ...services, sharing: createBrowserSharing(services.cache) },
+        pickCsvText,
         async resetData() {
             await clearStorage();
             window.location.assign('/');

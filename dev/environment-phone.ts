@@ -1,4 +1,5 @@
 import { reloadAppAsync } from 'expo';
+import { File } from 'expo-file-system';
 import { createMMKV } from 'react-native-mmkv';
 
 import { createDeviceServices } from '@/services/device';
@@ -26,6 +27,7 @@ export async function openPhoneRuntime(faults: FaultStore) {
             cache: injectDiskFault(device.cache, faults),
             network: injectOfflineFault(device.network, faults),
         },
+        pickCsvText: async () => (await File.pickFileAsync()).result?.text() ?? null,
         async resetData() {
             // MMKV keeps its file mapped across a reload, so it is cleared instead of deleted.
             createMMKV().clearAll();

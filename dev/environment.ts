@@ -12,6 +12,8 @@ export interface DevEnvironment {
     faults: FaultStore;
     /** The dialogs that the dev panel draws in a browser. Null on a phone, which has its own. */
     dialogs: FakeDialogs | null;
+    /** Lets the developer choose a CSV file; null when they cancel. */
+    pickCsvText(): Promise<string | null>;
     /** Deletes the database, files and settings, then reloads. A phone keeps its keychain. */
     resetData(): Promise<void>;
 }
@@ -20,7 +22,9 @@ const faults = createFaultStore();
 const dialogs = Platform.OS === 'web' ? new FakeDialogs() : null;
 
 // The imports are dynamic because each module loads packages that the other runtime lacks.
-async function openRuntime(): Promise<{ services: Services; resetData(): Promise<void> }> {
+async function openRuntime(): Promise<
+    { services: Services } & Pick<DevEnvironment, 'pickCsvText' | 'resetData'>
+> {
     return dialogs
         ? (await import('./environment-browser')).openBrowserRuntime(faults, dialogs)
         : (await import('./environment-phone')).openPhoneRuntime(faults);
@@ -40,5 +44,6 @@ export const environment: DevEnvironment = {
     createServices: async () => (await getRuntime()).services,
     faults,
     dialogs,
+    pickCsvText: async () => (await getRuntime()).pickCsvText(),
     resetData: async () => (await getRuntime()).resetData(),
 };

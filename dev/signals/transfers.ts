@@ -1,5 +1,6 @@
-import type { SampleTable } from '@/analysis/samples';
 import { randomLcg } from 'd3-random';
+
+import type { SampleTable } from '@/analysis/samples';
 
 import { Choreography } from './choreography';
 import { removeGyroscope } from './perturb';

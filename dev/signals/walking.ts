@@ -1,6 +1,7 @@
+import { randomLcg, randomNormal } from 'd3-random';
+
 import { mapColumns } from '@/analysis/samples';
 import type { SampleTable, SensorSample } from '@/analysis/samples';
-import { randomLcg, randomNormal } from 'd3-random';
 
 import { createPoseMotion } from './rigid-body';
 import { sampleMotion } from './sampling';
