@@ -1,20 +1,56 @@
 const ESM_PACKAGES = ['d3-.*', 'internmap', 'nanoid', 'lucide-react-native', '@shopify/flash-list'];
 
-function createProject(platform) {
-    const preset = require(`jest-expo/${platform}/jest-preset`);
-    const { watchPlugins: _watchPlugins, ...project } = preset;
+/** Tests that load React Native run once per platform. All others run once, on plain Node. */
+const PLATFORM_TEST_PATHS = [
+    'src/(components|hooks|screens|services/device)/',
+    'src/recording/recorder\\.',
+    'test/(acceptance|flows)/',
+];
+
+function createPlatformProject(platform) {
+    const { watchPlugins: _watchPlugins, testMatch: _testMatch, ...preset } = require(
+        `jest-expo/${platform}/jest-preset`,
+    );
     const [ignorePattern, ...otherIgnorePatterns] = preset.transformIgnorePatterns;
     return {
-        ...project,
-        testMatch: ['<rootDir>/{src,dev,test,scripts}/**/*.test.{ts,tsx}'],
+        ...preset,
+        testRegex: `/(${PLATFORM_TEST_PATHS.join('|')})(.*\\.)?test\\.tsx?$`,
+        roots: ['src', 'dev', 'test', 'scripts'].map((directory) => `<rootDir>/${directory}`),
         modulePathIgnorePatterns: ['<rootDir>/dev/package.json'],
-        moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
         transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
         transformIgnorePatterns: [
             ignorePattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
             ...otherIgnorePatterns,
         ],
+        setupFiles: [
+            ...preset.setupFiles,
+            '<rootDir>/test/setup/crypto.ts',
+            '<rootDir>/test/setup/native-modules.ts',
+        ],
+        setupFilesAfterEnv: ['<rootDir>/test/setup/console.ts'],
+        // Globals are slow to look up in jest's sandbox, and numeric loops do so constantly.
+        sandboxInjectedGlobals: ['Math'],
     };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject) };
+function createNodeProject() {
+    const iosProject = createPlatformProject('ios');
+    const { roots, modulePathIgnorePatterns, transform, transformIgnorePatterns } = iosProject;
+    const { setupFilesAfterEnv, sandboxInjectedGlobals } = iosProject;
+    return {
+        displayName: 'Node',
+        testRegex: '\\.test\\.tsx?$',
+        testPathIgnorePatterns: [iosProject.testRegex],
+        moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+        setupFiles: ['<rootDir>/test/setup/crypto.ts'],
+        ...{ roots, modulePathIgnorePatterns, transform, transformIgnorePatterns },
+        ...{ setupFilesAfterEnv, sandboxInjectedGlobals },
+    };
+}
+
+module.exports = {
+    projects: [createNodeProject(), ...['ios', 'android'].map(createPlatformProject)],
+    // The default leaves one core idle, which halves the speed of a two-core machine.
+    maxWorkers: 2,
+    testTimeout: 120_000,
+};

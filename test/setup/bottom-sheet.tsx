@@ -1,0 +1,54 @@
+// The library's sheet waits for native layout, and its own mock always shows its children.
+import { createContext, use, useEffect, useImperativeHandle, useState } from 'react';
+import type { ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+
+export {
+    ScrollView as BottomSheetScrollView,
+    TextInput as BottomSheetTextInput,
+} from 'react-native';
+
+interface ModalProps {
+    ref: Ref<{ present(): void; dismiss(): void }>;
+    enablePanDownToClose?: boolean;
+    onDismiss?: () => void;
+    children: ReactNode;
+}
+
+const PortalContext = createContext<(sheet: ReactNode) => void>(() => {});
+
+/** As in the library, a sheet renders here, outside the contexts of the screen that opened it. */
+export function BottomSheetModalProvider({ children }: { children: ReactNode }) {
+    const [sheet, setSheet] = useState<ReactNode>(null);
+    return (
+        <PortalContext value={setSheet}>
+            <View>
+                {children}
+                {sheet}
+            </View>
+        </PortalContext>
+    );
+}
+
+export function BottomSheetModal({ ref, enablePanDownToClose, onDismiss, children }: ModalProps) {
+    const setSheet = use(PortalContext);
+    const [isPresented, setIsPresented] = useState(false);
+    const dismiss = () => {
+        setIsPresented(false);
+        onDismiss?.();
+    };
+    useImperativeHandle(ref, () => ({ present: () => setIsPresented(true), dismiss }));
+
+    useEffect(() => {
+        if (!isPresented) {
+            return;
+        }
+        setSheet(
+            <View aria-modal testID="sheet" onTouchMove={() => enablePanDownToClose && dismiss()}>
+                {children}
+            </View>,
+        );
+        return () => setSheet(null);
+    });
+    return null;
+}

@@ -1,0 +1,30 @@
+// Each factory runs only in a test that imports its module.
+import 'react-native-unistyles/mocks';
+import '@/theme/unistyles';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
+// expo-router's testing library installs this mock too. It lacks `useReducedMotion`.
+jest.mock('react-native-reanimated/mock', () => ({
+    ...jest.requireActual('react-native-reanimated/mock'),
+    useReducedMotion: () => false,
+}));
+jest.mock('react-native-keyboard-controller', () =>
+    jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+    'react-native-safe-area-context',
+    () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottom-sheet'));
+
+// Nothing is laid out in jest, so FlashList gets a viewport that is tall enough for every row.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+    const viewport = { x: 0, y: 0, width: 390, height: 5000 };
+    return {
+        ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+        measureParentSize: () => viewport,
+        measureFirstChildLayout: () => viewport,
+        measureItemLayout: () => ({ ...viewport, height: 70 }),
+    };
+});
