@@ -2,6 +2,7 @@ import { Appearance, TextInput } from 'react-native';
 
 import { createBrowserSharing } from './browser/sharing';
 import { openBrowserStorage } from './browser/storage';
+import { emulateTextScale } from './browser/text-scale';
 import type { FakeDialogs } from './fakes/dialogs';
 import { createFakeServices } from './fakes/services';
 import type { FaultStore } from './faults';
@@ -13,6 +14,8 @@ Object.assign(TextInput.State, {
 
 // react-native-web has no native alerts or keyboard to restyle, and lacks this function.
 Object.assign(Appearance, { setColorScheme: () => {} });
+
+emulateTextScale(Number(new URLSearchParams(window.location.search).get('textScale') ?? 1));
 
 function pickCsvText(): Promise<string | null> {
     const input = Object.assign(document.createElement('input'), { type: 'file', accept: '.csv' });

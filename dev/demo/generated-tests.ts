@@ -7,7 +7,7 @@ import { generateChairStand, generateTug } from '../signals/transfers';
 import { generateWalk } from '../signals/walking';
 
 /** How far each activity's confidence lies from a subject's mean, in percentage points. */
-const ITEM_OFFSETS = [20, 0, 10, 20, -10, -30, 20, 20, 10, 10, 0, 0, -10, 0, -20, -40];
+const ITEM_OFFSETS = [22, -3, 9, 24, -12, -31, 17, 19, 6, 13, 1, -1, -8, 3, -21, -38];
 
 export function createAbcTest(meanPercent: number): GeneratedTest {
     const { min, max, step } = ABC_ANSWER_SCALE;

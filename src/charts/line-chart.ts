@@ -33,7 +33,7 @@ export interface LineChart {
     regions?: Region[];
 }
 
-const HEIGHT = 168;
+const DEFAULT_HEIGHT = 168;
 
 function getPoints({ values, startX, stepX }: Series, width: number): Point[] {
     return decimateMinMax(values, width).map((index) => [startX + index * stepX, values[index]]);
@@ -46,9 +46,9 @@ function getYDomain(points: Point[], minSpan: number): number[] {
     return [min - padding, max + padding];
 }
 
-export function drawLineChart(chart: LineChart, width: number): Drawing {
+export function drawLineChart(chart: LineChart, width: number, height = DEFAULT_HEIGHT): Drawing {
     const { series, xDomain, xUnit, minYSpan = 0.01, markerXs = [], regions = [] } = chart;
-    const { xRange, yRange } = getPlotRanges(width, HEIGHT);
+    const { xRange, yRange } = getPlotRanges(width, height);
     const regionLabelY = yRange[1];
     const pointLists = series.map((line) => getPoints(line, width));
     const x = scaleLinear(xDomain, xRange);
@@ -79,11 +79,11 @@ export function drawLineChart(chart: LineChart, width: number): Drawing {
     });
     const xLabels = x
         .ticks(Math.floor(width / 70))
-        .map((tick) => drawXLabel(`${tick} ${xUnit}`.trim(), x(tick), width, HEIGHT));
+        .map((tick) => drawXLabel(`${tick} ${xUnit}`.trim(), x(tick), width, height));
 
     return {
         width,
-        height: HEIGHT,
+        height,
         shapes: [
             ...regionShapes,
             ...drawGrid(y, xRange),

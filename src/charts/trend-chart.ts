@@ -27,6 +27,7 @@ export interface TrendDrawing extends Drawing {
 
 const DAY_MS = 86_400_000;
 const POINT_INSET = 14;
+const LABEL_HALF_WIDTH = 30;
 const MIN_LABELLED_BAND_HEIGHT = 16;
 
 /** Falls this long before the first result are still drawn. */
@@ -50,8 +51,31 @@ function createValueScale({ entries, thresholds, norm }: Trend, yRange: number[]
     );
 }
 
+/** The first of left, right and middle where a label covers no point. */
+function findLabelPosition([left, right]: number[], labelY: number, points: Point[]) {
+    const positions = [
+        { x: left + 6, anchor: 'start', centerX: left + LABEL_HALF_WIDTH },
+        { x: right - 6, anchor: 'end', centerX: right - LABEL_HALF_WIDTH },
+        { x: (left + right) / 2, anchor: 'middle', centerX: (left + right) / 2 },
+    ] as const;
+    const { x, anchor } =
+        positions.find(({ centerX }) =>
+            points.every(
+                ([pointX, pointY]) =>
+                    Math.abs(pointX - centerX) > LABEL_HALF_WIDTH + 6 ||
+                    Math.abs(pointY - labelY) > 14,
+            ),
+        ) ?? positions[0];
+    return { x, y: labelY, anchor };
+}
+
 /** The bands are named as well as coloured, so that they survive black-and-white print. */
-function drawBands({ entries, thresholds }: Trend, y: Scale, xRange: number[]): Shape[] {
+function drawBands(
+    { entries, thresholds }: Trend,
+    y: Scale,
+    xRange: number[],
+    points: Point[],
+): Shape[] {
     const [bottom, top] = y.range();
     const isLowOnTop = getModule(entries[0].moduleId).riskScale.direction === 'higherIsBetter';
     const limitYs = [y(thresholds.lowRiskLimit), y(thresholds.highRiskLimit)];
@@ -61,9 +85,11 @@ function drawBands({ entries, thresholds }: Trend, y: Scale, xRange: number[]): 
         const band: Shape = { path: traceRectangle(xRange, bandYs), fill: `${level}Tint` };
         const label: Shape = {
             text: t(`levels.${level}`),
-            x: xRange[0] + 6,
-            y: Math.min(...bandYs) + MIN_LABELLED_BAND_HEIGHT / 2 + 1,
-            anchor: 'start',
+            ...findLabelPosition(
+                xRange,
+                Math.min(...bandYs) + MIN_LABELLED_BAND_HEIGHT / 2 + 1,
+                points,
+            ),
             color: level,
         };
         return Math.abs(bandYs[1] - bandYs[0]) >= MIN_LABELLED_BAND_HEIGHT ? [band, label] : [band];
@@ -108,6 +134,8 @@ export function drawTrendChart(trend: Trend, width: number, height: number): Tre
     const dots = points.map((point) => traceEllipse(point, pointRadius)).join('');
     const falls = fallTimesMs.map((timeMs) => `M${x(timeMs)},${yRange[0] - 11}l6,10h-12Z`).join('');
 
+    const markerPoints = fallTimesMs.map((timeMs): Point => [x(timeMs), yRange[0] - 6]);
+
     const tickFormat = startMs === endMs ? 'D MMM YYYY' : getTickFormat(endMs - startMs);
     const maxTickCount = Math.floor(width / 70);
     const ticks = startMs === endMs ? [new Date(startMs)] : x.ticks(maxTickCount);
@@ -117,7 +145,7 @@ export function drawTrendChart(trend: Trend, width: number, height: number): Tre
         .map((tick) => drawXLabel(dayjs(tick).format(tickFormat), x(tick), width, height));
 
     const shapes: Shape[] = [
-        ...drawBands(trend, y, xRange),
+        ...drawBands(trend, y, xRange, [...points, ...markerPoints]),
         ...drawYLabels(y),
         ...xLabels,
         ...drawNorm(trend, y, xRange),

@@ -18,6 +18,11 @@ import { appendUnit, capitalizeText, formatDate, formatMetric, joinParts } from 
 
 type DateFormatter = (time: string) => string;
 
+interface RiskReason {
+    finding: string;
+    date?: string;
+}
+
 export function describeSubject({
     sex,
     birthYear,
@@ -71,24 +76,23 @@ export function describeOverallRisk(
     const recentFalls = countRecentFalls(falls, now);
     const level = applyFallsRule(computeTestLevel(history), recentFalls);
 
-    const reasons: string[] = findCurrentEntries(history)
+    const reasons: RiskReason[] = findCurrentEntries(history)
         .filter((entry) => entry.riskLevel === level || level === 'incomplete')
-        .map((entry) =>
-            joinParts(
-                t(`modules.${entry.moduleId}.name`),
-                describeOutcome(entry),
+        .map((entry) => ({
+            finding: joinParts(t(`modules.${entry.moduleId}.name`), describeOutcome(entry)),
+            date: joinParts(
                 formatDay(entry.startedAt),
                 isOutdated(entry, now) && t('overall.outdated'),
             ),
-        );
+        }));
     if (hasHighRiskFalls(recentFalls)) {
         const isInjurious = recentFalls.injuriousCount > 0;
         const latestFall = falls.find((fall) => fall.isInjurious || !isInjurious);
-        const reason = t(isInjurious ? 'overall.injuriousFall' : 'overall.repeatedFalls');
-        reasons.unshift(joinParts(reason, latestFall && formatDay(latestFall.date)));
+        const finding = t(isInjurious ? 'overall.injuriousFall' : 'overall.repeatedFalls');
+        reasons.unshift({ finding, date: latestFall && formatDay(latestFall.date) });
     }
     if (level === 'notTested' || level === 'incomplete') {
-        reasons.push(t(`overall.${level}`));
+        reasons.push({ finding: t(`overall.${level}`) });
     }
     return { level, reasons, fallCount: t('overall.fallCount', { count: recentFalls.fallCount }) };
 }

@@ -1,6 +1,8 @@
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import type { ColorName } from '@/theme/tokens';
+
 import type { ChoiceProps } from './choice-list';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
@@ -10,6 +12,8 @@ interface SegmentsProps<Value> extends ChoiceProps<Value> {
 }
 
 function Segments<Value>({ label, choices, value, onChange, isChip }: SegmentsProps<Value>) {
+    // With nothing selected, each segment needs a shape of its own to read as a button.
+    const restingColor = value === null && !isChip ? 'page' : 'card';
     return (
         <View role="radiogroup" aria-label={label} style={isChip ? styles.chips : styles.track}>
             {choices.map((choice) => {
@@ -21,7 +25,7 @@ function Segments<Value>({ label, choices, value, onChange, isChip }: SegmentsPr
                         aria-checked={isSelected}
                         onPress={() => onChange(choice.value)}
                         containerStyle={!isChip && styles.cell(choices.length)}
-                        style={styles.segment(isSelected, isChip)}
+                        style={styles.segment(isSelected ? 'accent' : restingColor, isChip)}
                     >
                         <Text
                             variant="label"
@@ -61,7 +65,7 @@ const styles = StyleSheet.create((theme) => ({
     track: {
         flexDirection: 'row',
         flexWrap: 'wrap',
-        padding: theme.space(1),
+        padding: theme.space(0.5),
         borderRadius: theme.space(6.5),
         backgroundColor: theme.colors.card,
     },
@@ -69,14 +73,15 @@ const styles = StyleSheet.create((theme) => ({
         flexGrow: 1,
         minWidth: choiceCount === 2 ? '50%' : theme.size.target,
         maxWidth: '100%',
+        padding: theme.space(0.5),
     }),
     fullBleed: { marginHorizontal: -theme.space(4) },
-    chips: { flexDirection: 'row', gap: theme.space(2), paddingHorizontal: theme.space(4) },
-    segment: (isSelected: boolean, isChip: boolean) => ({
+    chips: { flexDirection: 'row', gap: theme.space(1.5), paddingHorizontal: theme.space(4) },
+    segment: (background: ColorName, isChip: boolean) => ({
         minHeight: theme.size.target,
         justifyContent: 'center',
-        paddingHorizontal: theme.space(isChip ? 4 : 2),
+        paddingHorizontal: theme.space(isChip ? 3.5 : 1.5),
         borderRadius: theme.space(5.5),
-        backgroundColor: isSelected ? theme.colors.accent : theme.colors.card,
+        backgroundColor: theme.colors[background],
     }),
 }));

@@ -47,7 +47,8 @@ const styles = StyleSheet.create((theme) => ({
     side: (justifyContent: 'flex-start' | 'flex-end') => ({
         flexGrow: 1,
         flexShrink: 0,
-        minWidth: theme.size.target,
+        // Equal widths on both sides centre the caption.
+        flexBasis: theme.size.target,
         flexDirection: 'row',
         justifyContent,
         gap: theme.space(2),

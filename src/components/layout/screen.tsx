@@ -1,8 +1,10 @@
+import { useId } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { StyleSheet } from 'react-native-unistyles';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { Header } from './header';
 import type { HeaderProps } from './header';
@@ -20,6 +22,25 @@ export interface ScreenFrameProps extends HeaderProps {
 /** Keeps a focused field and its error clear of the keyboard and the footer above it. */
 const KEYBOARD_CLEARANCE = 120;
 
+/** Lets the content fade out above the footer, which shows that it scrolls on. */
+function FooterFade() {
+    const { page } = useUnistyles().theme.colors;
+    const gradientId = useId();
+    return (
+        <View style={styles.fade}>
+            <Svg width="100%" height="100%">
+                <Defs>
+                    <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+                        <Stop offset={0} stopColor={page} stopOpacity={0} />
+                        <Stop offset={1} stopColor={page} />
+                    </LinearGradient>
+                </Defs>
+                <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+            </Svg>
+        </View>
+    );
+}
+
 /** Header, content and footer, inside the safe area. The content scrolls itself. */
 export function ScreenFrame({ header, footer, children, ...headerProps }: ScreenFrameProps) {
     const insets = useSafeAreaInsets();
@@ -29,6 +50,7 @@ export function ScreenFrame({ header, footer, children, ...headerProps }: Screen
             <Column fill>{children}</Column>
             {footer && (
                 <KeyboardStickyView offset={{ opened: insets.bottom }}>
+                    <FooterFade />
                     <Column gap={2} style={styles.footer(insets.bottom)}>
                         {footer}
                     </Column>
@@ -49,7 +71,7 @@ export function PageTitle({ title, subtitle }: PageTitleProps) {
             <Text variant="title" role="heading">
                 {title}
             </Text>
-            {subtitle && <Text color="muted">{subtitle}</Text>}
+            {Boolean(subtitle) && <Text color="muted">{subtitle}</Text>}
         </Column>
     ) : null;
 }
@@ -75,6 +97,12 @@ export function Screen({ title, subtitle, children, ...frame }: ScreenFrameProps
 
 const styles = StyleSheet.create((theme) => ({
     page: (paddingTop: number) => ({ flex: 1, paddingTop, backgroundColor: theme.colors.page }),
+    fade: {
+        height: theme.space(4),
+        marginTop: -theme.space(4),
+        marginBottom: -1,
+        pointerEvents: 'none',
+    },
     title: { marginBottom: theme.space(1) },
     content: (bottomInset: number) => ({
         flexGrow: 1,
@@ -84,7 +112,7 @@ const styles = StyleSheet.create((theme) => ({
     footer: (bottomInset: number) => ({
         backgroundColor: theme.colors.page,
         paddingHorizontal: theme.space(4),
-        paddingTop: theme.space(2),
+        paddingTop: theme.space(1),
         paddingBottom: Math.max(bottomInset, theme.space(2)) + theme.space(2),
     }),
 }));

@@ -69,7 +69,11 @@ export function Sheet({ title, subtitle, onClose, isLocked = false, children }: 
             backdropComponent={renderBackdrop}
             backgroundStyle={{
                 backgroundColor: theme.colors.sheet,
-                borderRadius: theme.radius.card,
+                borderRadius: 0,
+                borderTopLeftRadius: theme.radius.card,
+                borderTopRightRadius: theme.radius.card,
+                borderTopWidth: 1,
+                borderColor: theme.colors.border,
             }}
             handleIndicatorStyle={{ backgroundColor: theme.colors.figure, width: theme.space(10) }}
         >
@@ -84,7 +88,7 @@ export function Sheet({ title, subtitle, onClose, isLocked = false, children }: 
                         <Text variant="heading" role="heading">
                             {title}
                         </Text>
-                        {subtitle && <Text color="muted">{subtitle}</Text>}
+                        {Boolean(subtitle) && <Text color="muted">{subtitle}</Text>}
                     </Column>
                     {children}
                 </Column>

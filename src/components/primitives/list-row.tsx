@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { ColorName } from '@/theme/tokens';
+import type { ColorName, TextVariant } from '@/theme/tokens';
 
 import { Icon } from './icon';
 import { Column, Row } from './stack';
@@ -14,6 +14,7 @@ import type { TouchableProps } from './touchable';
 
 interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
     title: string;
+    titleVariant?: TextVariant;
     subtitle?: string;
     icon?: LucideIcon;
     color?: ColorName;
@@ -25,24 +26,37 @@ interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
     accessory?: ReactNode;
 }
 
+const MIN_TEXT_WIDTH = 120;
+
 export function ListRow(props: ListRowProps) {
-    const { title, subtitle, icon, color = 'text', value, badge, accessory, ...touchable } = props;
+    const {
+        title,
+        titleVariant = 'strong',
+        subtitle,
+        icon,
+        color = 'text',
+        value,
+        badge,
+        accessory,
+        ...touchable
+    } = props;
+    const { fontScale } = useWindowDimensions();
     const hasChevron = touchable.onPress && !badge && accessory === undefined;
     const content = (
         <Row gap={3} style={styles.row}>
             {icon && <Icon icon={icon} size={22} color={color} />}
             <Row fill spread gap={2}>
-                <Column gap={0.5} style={styles.text(subtitle !== undefined && !badge && !value)}>
-                    <Text variant="strong" color={color}>
+                <Column gap={0.5} style={styles.text(badge ? MIN_TEXT_WIDTH * fontScale : 0)}>
+                    <Text variant={titleVariant} color={color}>
                         {title}
                     </Text>
-                    {subtitle && (
+                    {Boolean(subtitle) && (
                         <Text variant="detail" color="muted">
                             {subtitle}
                         </Text>
                     )}
                 </Column>
-                {value && <Text color="muted">{value}</Text>}
+                {Boolean(value) && <Text color="muted">{value}</Text>}
                 {badge}
             </Row>
             {hasChevron ? <Icon icon={ChevronRight} color="muted" /> : accessory}
@@ -65,6 +79,7 @@ export function ValueRow({ label, value }: { label: string; value: string }) {
 
 const styles = StyleSheet.create((theme) => ({
     row: { minHeight: theme.size.pill, paddingVertical: theme.space(3) },
-    text: (fillsRow: boolean) => ({ flexGrow: fillsRow ? 1 : 0, flexShrink: 1 }),
+    // Beside a badge the text wraps down to this width before the badge moves under it.
+    text: (minWidth: number) => ({ flexGrow: 1, flexShrink: 1, flexBasis: minWidth || 'auto' }),
     valueRow: { paddingVertical: theme.space(3.5) },
 }));

@@ -30,7 +30,7 @@ export function formatPlainSummary(database: Database, record: SubjectRecord): s
     const { level, reasons, fallCount } = describeOverallRisk(record, formatFullDate);
     return [
         t('report.summaryTitle', { code: record.subject.code, date: formatFullDate(new Date()) }),
-        `${t('overall.title')}: ${t(`levels.${level}`)} (${reasons.join('; ')})`,
+        `${t('overall.title')}: ${t(`levels.${level}`)} (${reasons.map(({ finding, date }) => joinParts(finding, date)).join('; ')})`,
         fallCount,
         ...listLatestResults(database, record).map((assessment) =>
             formatResultLine(assessment, record),

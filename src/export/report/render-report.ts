@@ -103,7 +103,9 @@ export async function renderReport(
                         <p class="value">${t(`levels.${level}`)}</p>
                         <p class="muted">${fallCount}</p>
                     </div>
-                    <div class="fill">${reasons.map((reason) => html`<p>${reason}</p>`)}</div>
+                    <div class="fill">
+                        ${reasons.map(({ finding, date }) => html`<p>${joinParts(finding, date)}</p>`)}
+                    </div>
                 </section>
                 <h2>${t('report.latestResults')}</h2>
                 ${assessments.map((assessment) => renderResultSection(database, record, assessment))}

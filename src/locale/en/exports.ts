@@ -16,7 +16,7 @@ export const exporting = {
     missing: 'Missing',
     fileCount_one: '{{count}} file',
     fileCount_other: '{{count}} files',
-    asZip: 'shared as one ZIP with a summary table',
+    asZip: 'ZIP with summary',
     nothingToExport: 'There are no recordings to export yet.',
     nothingChosen: 'Choose at least one file.',
     reportDescription: 'Overall risk, latest results, change and falls, on one or two pages.',
@@ -27,7 +27,7 @@ export const exporting = {
         clipboard: 'Copy summary',
     },
     destinationHints: {
-        email: 'Choose your mail app in the share sheet',
+        email: 'Through the share sheet',
         files: 'Save to a folder or a drive',
         cloud: 'Upload to {{host}}',
         clipboard: 'Plain text for a health record',

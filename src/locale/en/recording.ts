@@ -53,8 +53,7 @@ export const params = {
 export const placements = {
     lowerBack: {
         title: 'Phone on the lower back',
-        message:
-            'Strap it firmly at belt height, screen facing out. Tones mark the start and the end.',
+        message: 'Strap it firmly, screen facing out. Tones mark the start and the end.',
     },
     waist: {
         title: 'Phone at the waist',
@@ -64,6 +63,10 @@ export const placements = {
     hand: {
         title: 'Phone in the subject’s hand',
         message: 'They hold it steady in front of them, with the screen where you can reach Stop.',
+    },
+    handedOver: {
+        title: 'The subject holds the phone',
+        message: 'They see only the questions, one at a time, in large text.',
     },
     operator: {
         title: 'You hold the phone',
@@ -202,7 +205,7 @@ export const sequence = {
     lastSummary: 'Last summary',
     notRecorded: 'Not recorded',
     summarySubtitle: 'Sway area relative to eyes open on firm ground',
-    reference: 'reference',
+
     ratio: '{{ratio}}×',
     noRatio: 'No reference',
     explanation:

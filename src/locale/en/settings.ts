@@ -64,7 +64,7 @@ export const settings = {
         intro: 'Lay the phone on a steady table and leave it alone. The check takes a few seconds.',
         start: 'Start check',
         repeat: 'Check again',
-        running: 'Measuring. Do not touch the phone.',
+        running: 'Measuring…',
         interrupted: 'The check was interrupted because Plumbline left the screen.',
         rate: 'Sampling rate',
         rateValue: '{{measured}} of {{target}} Hz',
@@ -97,8 +97,7 @@ export const settings = {
     },
     about: {
         title: 'About',
-        version: 'Plumbline {{appVersion}}',
-        tagline: 'Gait, balance and fall-risk monitor',
+        version: 'Plumbline {{appVersion}}, a gait, balance and fall-risk monitor',
         disclaimerTitle: 'Not a diagnosis',
         disclaimer:
             'Plumbline supports clinical judgement and does not replace it. It is not a certified ' +

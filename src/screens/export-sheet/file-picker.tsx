@@ -10,6 +10,8 @@ import type { SizedFile } from '@/export/archive';
 import { t } from '@/locale';
 import { formatFileSize } from '@/locale/format';
 
+/** Few at first, so that the destinations below stay in view. */
+const FIRST_PAGE_SIZE = 4;
 const PAGE_SIZE = 20;
 
 interface FilePickerProps {
@@ -19,7 +21,7 @@ interface FilePickerProps {
 }
 
 export function FilePicker({ files, chosenIds, onChange }: FilePickerProps) {
-    const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+    const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
     return (
         <>
             <Group>
@@ -31,6 +33,7 @@ export function FilePicker({ files, chosenIds, onChange }: FilePickerProps) {
                             role="checkbox"
                             aria-checked={isChosen}
                             title={fileName}
+                            titleVariant="badge"
                             subtitle={
                                 sizeBytes === null
                                     ? t('exporting.missing')

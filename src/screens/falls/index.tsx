@@ -11,13 +11,15 @@ import { ListScreen } from '@/components/layout/list-screen';
 import { ListRow } from '@/components/primitives/list-row';
 import type { Fall } from '@/crud/falls';
 import { t } from '@/locale';
-import { formatFullDate } from '@/locale/format';
+import { formatFullDate, shortenText } from '@/locale/format';
+
+const NOTE_PREVIEW_LENGTH = 60;
 
 function renderFall({ id, subjectId, date, isInjurious, note }: Fall) {
     return (
         <ListRow
             title={formatFullDate(date)}
-            subtitle={note}
+            subtitle={shortenText(note, NOTE_PREVIEW_LENGTH)}
             badge={
                 isInjurious ? (
                     <Badge icon={Bandage} tone="high" label={t('falls.injured')} />

@@ -5,7 +5,7 @@ import type { Metric, ModuleParams, ModuleResults, Unit } from '@/analysis/modul
 import type { NumberRange } from '@/components/forms/schemas';
 import type { Assessment } from '@/crud/assessments';
 
-export type Placement = 'lowerBack' | 'waist' | 'hand' | 'operator';
+export type Placement = 'lowerBack' | 'waist' | 'hand' | 'operator' | 'handedOver';
 
 /** A parameter on the setup screen. Its wording is under `params.<name>` in the locale. */
 export type SetupField =

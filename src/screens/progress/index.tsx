@@ -82,7 +82,7 @@ function Progress({ record }: { record: SubjectRecord }) {
                 value={moduleId}
                 onChange={setModuleId}
             />
-            {latest && describeSeries(latest) !== '' && (
+            {latestEntries.length > 1 && (
                 <ChipBar
                     label={t('progress.series')}
                     choices={latestEntries.map((entry) => ({

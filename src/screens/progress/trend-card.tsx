@@ -12,7 +12,7 @@ import { Quantity } from '@/components/primitives/quantity';
 import { Column } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { t } from '@/locale';
-import { describeOutcome, getMetricLabel } from '@/locale/describe-result';
+import { describeOutcome, describeSeries, getMetricLabel } from '@/locale/describe-result';
 import { formatDate, formatNumber, getUnit, joinParts } from '@/locale/format';
 
 const CHART_HEIGHT = 230;
@@ -40,7 +40,7 @@ export function TrendCard({ trend }: { trend: Trend }) {
         <Card>
             <Column accessible>
                 <Text variant="detail" color="muted">
-                    {joinParts(metricLabel, formatDate(latest.startedAt))}
+                    {joinParts(metricLabel, describeSeries(latest), formatDate(latest.startedAt))}
                 </Text>
                 <Quantity
                     variant="title"

@@ -77,10 +77,13 @@ export function ReviewScreen({ draft, subjectCode, onRetry }: ReviewScreenProps)
         );
     };
 
+    // Where the phone detects the end, the measured time is shorter than the recording.
+    const measuredS = state.step === 'ready' ? state.evaluated.evaluation.results.durationS : null;
+    const durationS = typeof measuredS === 'number' ? measuredS : capture.endS;
     const time =
         MODULE_VIEWS[moduleId].recording?.timer === 'countdown'
-            ? { value: formatClock(capture.endS), unit: '' }
-            : { value: capture.endS.toFixed(2), unit: t('units.s') };
+            ? { value: formatClock(durationS), unit: '' }
+            : { value: durationS.toFixed(2), unit: t('units.s') };
 
     return (
         <Screen

@@ -22,7 +22,7 @@ import { requestRecording } from '@/stores/recording';
 import { RestNotice } from './rest-notice';
 import { describeCondition, TrialList } from './trial-list';
 import { useSequence } from './use-sequence';
-import { SafetyNotices } from '../setup/guidance';
+import { SoundOffNotice } from '../setup/guidance';
 import { MotionAccessGate } from '../setup/motion-access-gate';
 import { PlacementCard } from '../setup/placement-card';
 
@@ -103,8 +103,8 @@ function SequenceGuide({ record: { subject, history } }: { record: SubjectRecord
                 <RestNotice key={latestTrial.id} />
             )}
             {stance && <Instructions stance={stance} />}
-            {!latestTrial && <PlacementCard placement="lowerBack" />}
-            {stance && <SafetyNotices moduleId={posturalModule.id} />}
+            {stance && <SoundOffNotice />}
+            {stance && <PlacementCard moduleId={posturalModule.id} placement="lowerBack" />}
             <TrialList {...sequence} onRepeat={sequence.repeatTrial} />
             <Group>
                 {latestTrial && (

@@ -83,12 +83,7 @@ function TrialTile({ trial, reference, radiusMps2 }: TrialTileProps) {
         t('sequence.ratio', { ratio: (areaM2ps4 / reference.areaM2ps4).toFixed(1) });
     const headline =
         areaM2ps4 === null ? describeTrialOutcome(trial) : ratio || t('sequence.noRatio');
-    const area =
-        areaM2ps4 !== null &&
-        joinParts(
-            formatMetric(areaM2ps4, AREA_METRIC),
-            trial === reference && t('sequence.reference'),
-        );
+    const area = areaM2ps4 !== null && formatMetric(areaM2ps4, AREA_METRIC);
 
     return (
         <Tile

@@ -23,8 +23,8 @@ export function AboutScreen() {
     const { appVersion } = useServices().system;
     return (
         <Screen
-            title={t('settings.about.version', { appVersion })}
-            subtitle={t('settings.about.tagline')}
+            title={t('settings.about.title')}
+            subtitle={t('settings.about.version', { appVersion })}
         >
             <Topic name="disclaimer" />
             <SectionTitle>{t('settings.about.meaning')}</SectionTitle>

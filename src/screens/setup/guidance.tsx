@@ -1,4 +1,3 @@
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 
 import type { ModuleId } from '@/analysis/modules';
@@ -26,14 +25,7 @@ export function ProtocolCard({ moduleId }: { moduleId: ModuleId }) {
     );
 }
 
-/** What the operator must know before a sensor test starts. */
-export function SafetyNotices({ moduleId }: { moduleId: ModuleId }) {
+export function SoundOffNotice() {
     const [isSoundEnabled] = useSetting('isSoundEnabled');
-    const safety = t(`modules.${moduleId}.safety`, { defaultValue: '' });
-    return (
-        <>
-            {safety !== '' && <Notice icon={ShieldAlert} message={safety} />}
-            {!isSoundEnabled && <Notice icon={VolumeOff} message={t('setup.soundOff')} />}
-        </>
-    );
+    return !isSoundEnabled && <Notice icon={VolumeOff} message={t('setup.soundOff')} />;
 }

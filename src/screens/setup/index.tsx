@@ -16,7 +16,7 @@ import { t } from '@/locale';
 import { requestRecording } from '@/stores/recording';
 
 import { MODULE_VIEWS } from '../modules';
-import { ProtocolCard, SafetyNotices } from './guidance';
+import { ProtocolCard, SoundOffNotice } from './guidance';
 import { MotionAccessGate } from './motion-access-gate';
 import { PlacementCard } from './placement-card';
 import { createSetupSchema, SetupFields } from './setup-fields';
@@ -72,10 +72,13 @@ function SetupForm({ module, record }: SetupProps) {
             subtitle={t(`modules.${module.id}.purpose`)}
             footer={<PillButton label={t('setup.start')} onPress={handleSubmit(startTest)} />}
         >
-            {recording && <PlacementCard placement={recording.getPlacement(values)} />}
+            {recording && <SoundOffNotice />}
+            <PlacementCard
+                moduleId={module.id}
+                placement={recording?.getPlacement(values) ?? 'handedOver'}
+            />
             <SetupFields fields={setupFields} control={control} />
             <ProtocolCard moduleId={module.id} />
-            {recording && <SafetyNotices moduleId={module.id} />}
         </Screen>
     );
 }

@@ -1,7 +1,8 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { useUnistyles } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
+import type { ModuleId } from '@/analysis/modules';
 import { Card } from '@/components/primitives/card';
 import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
@@ -22,6 +23,7 @@ const POSES = {
     lowerBack: { rightArm: RIGHT_ARMS.lowered, phone: { x: 36, y: 60 }, hasBelt: true },
     waist: { rightArm: RIGHT_ARMS.lowered, phone: { x: 36, y: 64 }, hasBelt: true },
     hand: { rightArm: RIGHT_ARMS.raised, phone: { x: 43, y: 51 }, hasBelt: false },
+    handedOver: { rightArm: RIGHT_ARMS.raised, phone: { x: 41, y: 47 }, hasBelt: false },
     operator: { rightArm: RIGHT_ARMS.outstretched, phone: { x: 68, y: 33 }, hasBelt: false },
 };
 
@@ -62,18 +64,36 @@ function PlacementPicture({ placement }: { placement: Placement }) {
     );
 }
 
-export function PlacementCard({ placement }: { placement: Placement }) {
+export function PlacementCard({
+    placement,
+    moduleId,
+}: {
+    placement: Placement;
+    moduleId: ModuleId;
+}) {
+    const { fontScale } = useWindowDimensions();
+    const safety = t(`modules.${moduleId}.safety`, { defaultValue: '' });
     return (
         <Card>
-            <Row gap={4} style={{ flexWrap: 'wrap' }}>
+            <Row gap={4} style={styles.wrap}>
                 <PlacementPicture placement={placement} />
-                <Column gap={1} style={{ flexGrow: 1, flexBasis: 140 }}>
+                <Column gap={1} style={styles.text(fontScale)}>
                     <Text variant="strong">{t(`placements.${placement}.title`)}</Text>
                     <Text variant="detail" color="muted">
                         {t(`placements.${placement}.message`)}
                     </Text>
+                    {safety !== '' && (
+                        <Text variant="badge" color="accentLine">
+                            {safety}
+                        </Text>
+                    )}
                 </Column>
             </Row>
         </Card>
     );
 }
+
+const styles = StyleSheet.create({
+    wrap: { flexWrap: 'wrap', justifyContent: 'center' },
+    text: (fontScale: number) => ({ flexGrow: 1, flexShrink: 1, flexBasis: 140 * fontScale }),
+});

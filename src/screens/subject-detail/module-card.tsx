@@ -14,7 +14,7 @@ import { Tile } from '@/components/primitives/tiles';
 import type { SubjectRecord } from '@/crud/subject-record';
 import { t } from '@/locale';
 import { describeChange } from '@/locale/describe-history';
-import { describeOutcome, getBadgeLevel } from '@/locale/describe-result';
+import { describeOutcome, describeSeries, getBadgeLevel } from '@/locale/describe-result';
 import { capitalizeText, formatDate, formatNumber, getUnit, joinParts } from '@/locale/format';
 
 import { MODULE_VIEWS } from '../modules';
@@ -25,9 +25,13 @@ interface ModuleCardProps {
     record: SubjectRecord;
 }
 
-function describeAge(entry: HistoryEntry): string {
+function describeContext(entry: HistoryEntry): string {
     const isOld = isOutdated(entry, new Date());
-    return joinParts(capitalizeText(formatDate(entry.startedAt)), isOld && t('overall.outdated'));
+    return joinParts(
+        capitalizeText(formatDate(entry.startedAt)),
+        isOld && t('overall.outdated'),
+        describeSeries(entry),
+    );
 }
 
 /** The module's latest result and its direction. Pressing it opens the module's setup. */
@@ -41,7 +45,7 @@ export function ModuleCard({ module, record: { subject, history } }: ModuleCardP
             joinParts(
                 describeOutcome(entry),
                 t(`levels.${getBadgeLevel(entry)}`),
-                describeAge(entry),
+                describeContext(entry),
             ),
         change && describeChange(change).title,
     );
@@ -70,7 +74,7 @@ export function ModuleCard({ module, record: { subject, history } }: ModuleCardP
                 )}
                 {entry && (
                     <Text variant="detail" color="muted">
-                        {describeAge(entry)}
+                        {describeContext(entry)}
                     </Text>
                 )}
             </Column>

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native-unistyles';
+
 import { RiskBadge } from '@/components/feedback/badge';
 import { Card } from '@/components/primitives/card';
 import { Column, Row } from '@/components/primitives/stack';
@@ -5,6 +7,7 @@ import { Text } from '@/components/primitives/text';
 import type { SubjectRecord } from '@/crud/subject-record';
 import { t } from '@/locale';
 import { describeOverallRisk } from '@/locale/describe-history';
+import { capitalizeText } from '@/locale/format';
 
 export function OverallCard({ record }: { record: SubjectRecord }) {
     const { level, reasons, fallCount } = describeOverallRisk(record);
@@ -21,13 +24,22 @@ export function OverallCard({ record }: { record: SubjectRecord }) {
                 </Column>
                 <RiskBadge level={level} />
             </Row>
-            <Column gap={1}>
-                {reasons.map((reason) => (
-                    <Text key={reason} variant="detail">
-                        {reason}
-                    </Text>
+            <Column gap={1.5} style={styles.reasons}>
+                {reasons.map(({ finding, date }) => (
+                    <Row key={finding} spread gap={2} accessible>
+                        <Text variant="detail">{finding}</Text>
+                        {date && (
+                            <Text variant="detail" color="muted">
+                                {capitalizeText(date)}
+                            </Text>
+                        )}
+                    </Row>
                 ))}
             </Column>
         </Card>
     );
 }
+
+const styles = StyleSheet.create((theme) => ({
+    reasons: { paddingTop: theme.space(3), borderTopWidth: 1, borderColor: theme.colors.border },
+}));

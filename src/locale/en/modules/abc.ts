@@ -1,7 +1,7 @@
 export const abc = {
     name: 'ABC',
     title: 'Balance confidence',
-    purpose: 'How confident the subject feels in 16 everyday activities',
+    purpose: 'Confidence in 16 everyday activities',
     protocol: [
         'Press Start, then hand the phone to the subject. It takes about five minutes.',
         'They rate each activity from 0% to 100%, imagining any that they do not do.',

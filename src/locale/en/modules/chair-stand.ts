@@ -7,7 +7,7 @@ export const chairStand = {
         'At the start tone they stand up fully and sit down five times, as fast as is safe.',
         'A tone counts each rise, and the phone ends the test at the fifth seat contact.',
     ],
-    safety: 'Stand beside the subject with your hands free to guard.',
+    safety: 'Stand beside the subject, hands free to guard.',
     meaning: 'A longer time goes with weaker legs and falls.',
     method: 'The time from the start tone to the fifth seat contact.',
     metrics: { durationS: 'Time for five stands', riseCount: 'Rises detected' },

@@ -3,7 +3,7 @@ import { gait } from '../result';
 export const dynamic = {
     name: 'Dynamic',
     title: 'Dynamic stability',
-    purpose: 'How steady continuous walking is from stride to stride',
+    purpose: 'How steady walking is over many strides',
     protocol: [
         'Choose a long, level route with wide turns.',
         'The subject walks at their usual pace without stopping. At least 30 strides in a row are needed.',
@@ -28,7 +28,7 @@ export const dynamic = {
     runProgress: '{{strideCount}} of {{requiredCount}} strides',
     runComplete: '{{strideCount}} strides, enough',
     divergence: 'Mean divergence',
-    divergenceUnit: 'ln distance by stride',
+    divergenceUnit: 'log distance by stride',
     divergenceNote: 'The exponent is the slope of the dashed line, over half a stride.',
     divergenceSummary: 'Mean divergence curve with its fitted line, of slope {{exponent}}',
 } as const;

@@ -1,12 +1,12 @@
 export const postural = {
     name: 'Postural',
     title: 'Postural stability',
-    purpose: 'How much the body sways while standing still',
+    purpose: 'Body sway while standing still',
     protocol: [
         'The subject stands still, arms at the sides, without talking.',
         'The test ends itself with a long tone.',
     ],
-    safety: 'Stay within reach and be ready to steady the subject, above all with eyes closed or on foam.',
+    safety: 'Stay within reach, ready to steady the subject.',
     meaning: 'The sway limits have not been validated against falls.',
     method:
         'Horizontal acceleration of the lower back, low-passed at 3.5 Hz. Sway velocity is its ' +

@@ -7,7 +7,7 @@ export const tug = {
         'At the start tone they stand, walk to the line at their usual pace, turn, walk back and sit.',
         'The phone ends the test when they are seated. You can also slide to stop.',
     ],
-    safety: 'Walk beside the subject with your hands free to guard.',
+    safety: 'Walk beside the subject, hands free to guard.',
     meaning: 'A longer time goes with reduced mobility and falls.',
     method: 'The time from the start tone to seat contact, detected by the phone or stopped by hand.',
     metrics: { durationS: 'Total time', peakTurnVelocityDegps: 'Peak turn velocity' },

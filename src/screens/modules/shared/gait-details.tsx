@@ -13,7 +13,7 @@ import { formatNumber, getUnit } from '@/locale/format';
 
 import { SignalCard } from './signal-card';
 
-const MAX_PAGE_S = 15;
+const MAX_PAGE_S = 10;
 
 interface GaitDetailsProps {
     assessment: Assessment<ModuleParams, GaitResults>;
