@@ -1,4 +1,15 @@
-const ESM_PACKAGES = ['d3-.*', 'internmap', 'nanoid', 'lucide-react-native', '@shopify/flash-list'];
+/** Packages that ship ES modules, JSX or TypeScript, but no Flow. */
+const ESBUILD_PACKAGES = [
+    'd3-[a-z-]+',
+    'internmap',
+    'nanoid',
+    'lucide-react-native',
+    '@shopify/flash-list',
+    'expo-router',
+    'react-native-(gesture-handler|reanimated|screens|svg|worklets)',
+].join('|');
+
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
 
 /** Tests that load React Native run once per platform. All others run once, on plain Node. */
 const PLATFORM_TEST_PATHS = [
@@ -12,14 +23,23 @@ function createPlatformProject(platform) {
         `jest-expo/${platform}/jest-preset`,
     );
     const [ignorePattern, ...otherIgnorePatterns] = preset.transformIgnorePatterns;
+    const [babelJest, { caller }] = preset.transform[SCRIPT_PATTERN];
     return {
         ...preset,
         testRegex: `/(${PLATFORM_TEST_PATHS.join('|')})(.*\\.)?test\\.tsx?$`,
         roots: ['src', 'dev', 'test', 'scripts'].map((directory) => `<rootDir>/${directory}`),
         modulePathIgnorePatterns: ['<rootDir>/dev/package.json'],
-        transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+        transform: {
+            [`/node_modules/(${ESBUILD_PACKAGES})/.*\\.m?[jt]sx?$`]: [
+                '<rootDir>/test/setup/esbuild-transformer.js',
+                { platform },
+            ],
+            ...preset.transform,
+            // The syntax that phones run; the default lowers it much further, which is slow.
+            [SCRIPT_PATTERN]: [babelJest, { caller: { ...caller, engine: 'hermes' } }],
+        },
         transformIgnorePatterns: [
-            ignorePattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
+            ignorePattern.replace('(?!(', `(?!(${ESBUILD_PACKAGES}|`),
             ...otherIgnorePatterns,
         ],
         setupFiles: [

@@ -14,6 +14,9 @@ import type { FakeServices } from '../../dev/fakes/services';
 /** Enough rounds for the longest chain of query, render and effect that one action starts. */
 const FLUSH_ROUND_COUNT = 20;
 
+/** React's development build captures a stack per element, which is slow at jest's limit of 100. */
+const RENDER_STACK_TRACE_LIMIT = 2;
+
 /** The fakes of the running test, with their migrated database. Each test starts with new ones. */
 export let services: FakeServices & AppServices;
 
@@ -37,9 +40,15 @@ export function getCommitCount(): number {
 
 /** Runs `action` and all the work that follows from it at once. No simulated time passes. */
 export async function runAction(action: () => unknown): Promise<void> {
-    await act(async () => void (await action()));
-    for (let round = 0; round < FLUSH_ROUND_COUNT; round++) {
-        await act(async () => jest.advanceTimersByTime(0));
+    const { stackTraceLimit } = Error;
+    Error.stackTraceLimit = RENDER_STACK_TRACE_LIMIT;
+    try {
+        await act(async () => void (await action()));
+        for (let round = 0; round < FLUSH_ROUND_COUNT; round++) {
+            await act(async () => jest.advanceTimersByTime(0));
+        }
+    } finally {
+        Error.stackTraceLimit = stackTraceLimit;
     }
 }
 

@@ -74,15 +74,15 @@ export function setFaults(faults: Partial<Faults>): Promise<void> {
     return runAction(() => services.faults.setState(faults));
 }
 
-/** From the subject's page, through the setup and the countdown, to the start tone. */
-export async function startTest(moduleName: string): Promise<void> {
-    await press(new RegExp(`^${moduleName} test`));
+/** From a setup screen, through the countdown, to the start tone. */
+export async function startTest(): Promise<void> {
     await press('Start');
     await advanceTime(3);
 }
 
-export async function recordWalk(durationS: number): Promise<void> {
-    await startTest('Walking');
+/** From a setup screen to the press of Stop. */
+export async function recordFor(durationS: number): Promise<void> {
+    await startTest();
     await advanceTime(durationS);
     await press('Stop');
 }

@@ -35,10 +35,18 @@ export function createTimedWalk(
     };
 }
 
-/** Launches the app on the page of a new subject, whose phone will sense `replaySamples`. */
-export async function openNewSubject(replaySamples: SampleTable | null = null): Promise<void> {
+/** Launches the app on a page of a new subject, whose phone will sense `replaySamples`. */
+export async function openNewSubject(
+    page = '',
+    replaySamples: SampleTable | null = null,
+): Promise<void> {
     services.faults.setState({ replaySamples });
-    await launchApp(`/subjects/${addSubject()}`);
+    await launchApp(`/subjects/${addSubject()}/${page}`);
+}
+
+/** Launches the app on the Result of a new subject's only test. */
+export async function openResult(test: GeneratedTest = createTimedWalk(1)): Promise<void> {
+    await launchApp(`/results/${await addResult(addSubject(), test)}`);
 }
 
 /** Every stored assessment, newest first. */
