@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { PillButton } from '@/components/buttons/pill-button';
@@ -14,18 +14,20 @@ export function DialogHost({ dialogs }: { dialogs: FakeDialogs }) {
     return (
         request && (
             <View role="alertdialog" style={styles.backdrop}>
-                <Card title={request.title}>
-                    <Text color="muted">{request.message}</Text>
-                    {request.actions.map(({ id, label, style }) => (
-                        <PillButton
-                            key={id}
-                            size="small"
-                            variant={style === 'destructive' ? 'destructive' : 'secondary'}
-                            label={label}
-                            onPress={() => dialogs.choose(id)}
-                        />
-                    ))}
-                </Card>
+                <ScrollView style={{ flexGrow: 0 }}>
+                    <Card title={request.title}>
+                        <Text color="muted">{request.message}</Text>
+                        {request.actions.map(({ id, label, style }) => (
+                            <PillButton
+                                key={id}
+                                size="small"
+                                variant={style === 'destructive' ? 'destructive' : 'secondary'}
+                                label={label}
+                                onPress={() => dialogs.choose(id)}
+                            />
+                        ))}
+                    </Card>
+                </ScrollView>
             </View>
         )
     );

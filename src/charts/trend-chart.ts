@@ -95,7 +95,7 @@ function drawBands(
         return Math.abs(bandYs[1] - bandYs[0]) >= MIN_LABELLED_BAND_HEIGHT ? [band, label] : [band];
     });
     const limits = limitYs.map((limitY) => `M${xRange[0]},${limitY}H${xRange[1]}`).join('');
-    return [...bands, { path: limits, stroke: 'card' }];
+    return [...bands, { path: limits, stroke: 'grid' }];
 }
 
 function drawNorm({ norm }: Trend, y: Scale, [left, right]: number[]): Shape[] {
@@ -130,7 +130,7 @@ export function drawTrendChart(trend: Trend, width: number, height: number): Tre
         x(entryTimesMs[index]),
         y(entry.primaryValue),
     ]);
-    const pointRadius = Math.max(Math.min(width / points.length / 3, height / 50), 1.5);
+    const pointRadius = Math.max(Math.min(width / points.length / 3, 4.5), 1.5);
     const dots = points.map((point) => traceEllipse(point, pointRadius)).join('');
     const falls = fallTimesMs.map((timeMs) => `M${x(timeMs)},${yRange[0] - 11}l6,10h-12Z`).join('');
 

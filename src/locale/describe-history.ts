@@ -14,7 +14,7 @@ import { getModule } from '@/analysis/modules';
 
 import { t } from '.';
 import { describeOutcome } from './describe-result';
-import { appendUnit, capitalizeText, formatDate, formatMetric, joinParts } from './format';
+import { appendUnit, capitalizeText, formatDate, formatNumber, getUnit, joinParts } from './format';
 
 type DateFormatter = (time: string) => string;
 
@@ -37,11 +37,11 @@ export function describeSubject({
     );
 }
 
-export function describeDifference({ difference, referenceEntry }: Change): string {
+function describeDifference({ difference, referenceEntry }: Change): string {
     const sign = ['−', '±', '+'][Math.sign(difference) + 1];
-    return (
-        sign + formatMetric(Math.abs(difference), getModule(referenceEntry.moduleId).primaryMetric)
-    );
+    const metric = getModule(referenceEntry.moduleId).primaryMetric;
+    const unit = metric.unit === 'percent' ? t('units.percentagePoints') : getUnit(metric);
+    return sign + appendUnit(formatNumber(Math.abs(difference), metric), unit);
 }
 
 export function describeChange(change: Change, formatDay: DateFormatter = formatDate) {

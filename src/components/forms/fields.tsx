@@ -27,14 +27,18 @@ export function TextField<Values extends FieldValues, Output>(
     props: ControlledProps<Values, Output> & TextInputProps & { unit?: string },
 ) {
     const { control, name, label, hint, unit, ...input } = props;
-    const { field, fieldState } = useController({ control, name });
+    const {
+        field: { ref, value, onChange, onBlur },
+        fieldState,
+    } = useController({ control, name });
     return (
         <Field label={label} hint={hint} error={fieldState.error?.message}>
             <TextInput
                 aria-label={label}
-                value={field.value}
-                onChangeText={field.onChange}
-                onBlur={field.onBlur}
+                ref={ref}
+                value={value}
+                onChangeText={onChange}
+                onBlur={onBlur}
                 hasError={fieldState.invalid}
                 suffix={
                     unit ? (

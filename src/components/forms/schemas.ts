@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { parseDecimal } from '@/analysis/decimal';
 import { roundToDecimals } from '@/analysis/risk';
 import { t } from '@/locale';
+import { appendUnit } from '@/locale/format';
 
 export interface NumberRange {
     min: number;
@@ -19,9 +20,9 @@ export interface NumberRule extends NumberRange {
 const MAX_NOTE_LENGTH = 2000;
 
 function findNumberProblem(value: number, rule: NumberRule): string | null {
-    const { label, min, max, decimals, unit } = rule;
+    const { label, min, max, decimals, unit = '' } = rule;
     if (!(value >= min && value <= max)) {
-        return t('validation.numberRange', { label, min, max: unit ? `${max} ${unit}` : max });
+        return t('validation.numberRange', { label, min, max: appendUnit(max, unit) });
     }
     if (roundToDecimals(value, decimals) !== value) {
         return decimals === 0

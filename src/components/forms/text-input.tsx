@@ -11,6 +11,8 @@ import type { ColorName } from '@/theme/tokens';
 import { Row } from '../primitives/stack';
 
 export interface TextInputProps extends Omit<NativeTextInputProps, 'style'> {
+    /** Lets a form move the focus to its first invalid field, which scrolls it into view. */
+    ref?: (input: { focus(): void } | null | undefined) => void;
     prefix?: ReactNode;
     suffix?: ReactNode;
     hasError?: boolean;

@@ -19,14 +19,13 @@ export interface HeaderProps {
 }
 
 export function Header({ left, caption, right, color }: HeaderProps & { color?: ColorName }) {
+    const backButton = <RoundButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />;
+    // Takes the place of a missing button, which keeps the caption centred.
+    const spacer = <View style={styles.spacer} />;
     return (
         <Row gap={2} style={styles.header}>
             <View style={styles.side('flex-start')}>
-                {left === undefined ? (
-                    <RoundButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />
-                ) : (
-                    left
-                )}
+                {left === undefined ? backButton : left || spacer}
             </View>
             <Text
                 variant="label"
@@ -37,18 +36,18 @@ export function Header({ left, caption, right, color }: HeaderProps & { color?: 
             >
                 {caption}
             </Text>
-            <View style={styles.side('flex-end')}>{right}</View>
+            <View style={styles.side('flex-end')}>{right || spacer}</View>
         </Row>
     );
 }
 
 const styles = StyleSheet.create((theme) => ({
     header: { minHeight: theme.space(15), paddingHorizontal: theme.space(4) },
+    spacer: { width: theme.size.target },
     side: (justifyContent: 'flex-start' | 'flex-end') => ({
         flexGrow: 1,
         flexShrink: 0,
-        // Equal widths on both sides centre the caption.
-        flexBasis: theme.size.target,
+
         flexDirection: 'row',
         justifyContent,
         gap: theme.space(2),

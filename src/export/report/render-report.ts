@@ -69,8 +69,14 @@ function renderMethods({ subject }: SubjectRecord, assessments: Assessment[]) {
     return html`<section class="methods">
         <h2>${t('report.methods')}</h2>
         ${methods}${norms}
-        <p>${t('settings.about.score')} ${t('falls.rule')}</p>
+        <p>
+            <b>${t('settings.about.scoreTitle')}.</b> ${t('settings.about.score')}
+            ${t('falls.rule')}
+        </p>
         <p><b>${t('report.disclaimer')}</b></p>
+        <p class="muted">
+            ${t('report.summaryTitle', { code: subject.code, date: formatFullDate(new Date()) })}
+        </p>
     </section>`;
 }
 

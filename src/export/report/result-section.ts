@@ -50,6 +50,7 @@ export function renderResultSection(
     assessment: Assessment,
 ) {
     const { moduleId, startedAt, params, qualityFlags, note } = assessment;
+    const metricLabel = getMetricLabel(moduleId, getModule(moduleId).primaryMetric);
     const trend = buildTrend(database, record, assessment);
     const changes = computeChanges(record.history, assessment).map((change) =>
         describeChange(change, formatFullDate),
@@ -65,7 +66,7 @@ export function renderResultSection(
         <div class="fill">
             <h3>${t(`modules.${moduleId}.title`)}</h3>
             <p class="muted">${context}</p>
-            <p><b>${describeInterpretation(assessment)}</b></p>
+            <p><b>${metricLabel}: ${describeInterpretation(assessment)}</b></p>
             <p class="muted">${describeSecondaryMetrics(assessment)}</p>
             ${changes.map(({ title, verdict }) => html`<p>${title}: ${verdict.toLowerCase()}</p>`)}
             ${qualityFlags.map((flag) => html`<p><i>${t(`qualityFlags.${flag}`)}</i></p>`)}

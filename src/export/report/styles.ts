@@ -81,6 +81,9 @@ export const REPORT_STYLES = html`<style>
     .stabilogram {
         width: 190pt;
     }
+    .methods {
+        break-inside: avoid;
+    }
     .methods p {
         margin-bottom: 2pt;
         font-size: 7.5pt;

@@ -78,6 +78,7 @@ export const units = {
     count: '',
     ratio: '',
     percent: '%',
+    percentagePoints: 'points',
     s: 's',
     ms: 'ms',
     hz: 'Hz',

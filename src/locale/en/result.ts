@@ -27,7 +27,7 @@ export const result = {
     addNote: 'Add a note',
     editNote: 'Edit note',
     noteHint: 'Notes stay out of the CSV. They appear in the report.',
-    file: 'File',
+    recorded: 'Recorded {{date}}',
     sequence: 'Part of a balance sequence',
     delete: 'Delete result',
     confirmDelete: {

@@ -26,7 +26,7 @@ export const subjectForm = {
     editTitle: 'Edit subject',
     code: 'Code',
     codeHint: 'It appears in file names and exports, so use a code and not a name.',
-    codePlaceholder: 'For example S-001',
+    codePlaceholder: 'e.g. S-001',
     codeRequired: 'Enter a code.',
     codeUsed: 'This code is already used. Choose another.',
     codeInvalid: 'Code cannot hold tabs, line breaks or invisible characters.',

@@ -30,11 +30,7 @@ const MODULE_CHOICES = MODULES.map(({ id }) => ({ value: id, label: t(`modules.$
 function Progress({ record }: { record: SubjectRecord }) {
     const { subject, history } = record;
     const { database } = useServices();
-    const [moduleId, setModuleId] = useState(
-        () =>
-            (MODULES.find(({ id }) => history.some((entry) => entry.moduleId === id)) ?? MODULES[0])
-                .id,
-    );
+    const [moduleId, setModuleId] = useState(history.at(0)?.moduleId ?? MODULES[0].id);
     const [chosenSeriesKey, setChosenSeriesKey] = useState('');
     const [isReportOpen, setIsReportOpen] = useState(false);
 

@@ -58,7 +58,7 @@ export function ConfidenceInput({ value, onChange }: ConfidenceInputProps) {
                             {t('questionnaire.unanswered')}
                         </Text>
                     ) : (
-                        <Text variant="score" align="center" numberOfLines={1}>
+                        <Text key="value" variant="score" align="center" numberOfLines={1}>
                             {value}
                             <Text variant="heading">{t('units.percent')}</Text>
                         </Text>

@@ -18,7 +18,7 @@ import { goBack } from '@/hooks/navigation';
 import { useAssessment } from '@/hooks/use-records';
 import { t } from '@/locale';
 import { describeParams } from '@/locale/describe-result';
-import { capitalizeText, formatDateTime, joinParts } from '@/locale/format';
+import { capitalizeText, formatDate, formatDateTime, joinParts } from '@/locale/format';
 import { deleteAssessment } from '@/recording/delete-records';
 
 import { ExportSheet } from '../export-sheet';
@@ -80,7 +80,7 @@ function Result({ assessment, record }: { assessment: Assessment; record: Subjec
                 />
                 <ListRow
                     icon={FileSpreadsheet}
-                    title={t('result.file')}
+                    title={t('result.recorded', { date: formatDate(assessment.startedAt) })}
                     subtitle={`${assessment.fileName}.csv`}
                 />
             </Group>
