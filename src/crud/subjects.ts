@@ -6,9 +6,13 @@ import { subjects } from '@/db/schema';
 export type Subject = typeof subjects.$inferSelect;
 export type SubjectFields = Pick<Subject, 'code' | 'birthYear' | 'sex' | 'heightCm' | 'notes'>;
 
-/** Equal for codes that differ only in case, spacing or Unicode form. */
+/** Zero-width and direction marks, which come with pasted text. */
+const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2060]/g;
+
+/** Equal for codes that differ only in case, spacing, invisible characters or Unicode form. */
 export function getCodeKey(code: string): string {
-    return code.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase().toUpperCase();
+    const visible = code.normalize('NFKD').replace(INVISIBLE_CHARACTERS, '');
+    return visible.trim().replace(/\s+/g, ' ').toLowerCase().toUpperCase().normalize('NFKC');
 }
 
 export function findSubject(database: Database, subjectId: string): Subject | null {

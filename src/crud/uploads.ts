@@ -94,7 +94,15 @@ export function isDelivered(database: Database, assessmentId: string, endpointUr
         .some(({ status }) => status === 'done');
 }
 
-/** A retryable attempt leaves the status alone: the export may have been cancelled meanwhile. */
+function hasFailedUpload(database: Database, exportId: string): boolean {
+    const condition = and(eq(uploads.exportId, exportId), eq(uploads.status, 'failed'));
+    return database.select({ id: uploads.id }).from(uploads).where(condition).get() !== undefined;
+}
+
+/**
+ * A retryable attempt leaves the status alone, because the export may have been cancelled
+ * meanwhile, and does not replace the error of a file that failed for good.
+ */
 export function recordUploadAttempt(
     database: Database,
     { id, exportId }: PendingUpload,
@@ -111,7 +119,7 @@ export function recordUploadAttempt(
             })
             .where(eq(uploads.id, id))
             .run();
-        if (error) {
+        if (error && (status === 'failed' || !hasFailedUpload(transaction, exportId))) {
             updateExportRecord(transaction, exportId, { error });
         }
         refreshCloudExport(transaction, exportId);

@@ -22,6 +22,8 @@ export async function openDatabase(
     const database = drizzle(sqlite as SQLiteDatabase, { casing: 'snake_case' });
     database.run(sql`PRAGMA foreign_keys = ON`);
     database.run(sql`PRAGMA secure_delete = ON`);
+    // VACUUM builds its copy in the temporary store. Memory keeps patient data out of further files.
+    database.run(sql`PRAGMA temp_store = MEMORY`);
     await migrate(database, migrations);
     return database;
 }

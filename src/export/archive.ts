@@ -6,7 +6,7 @@ import { findSubject } from '@/crud/subjects';
 import type { AppServices, Database } from '@/db/database';
 
 import { ExportFailure } from './export-failure';
-import { hasFreeSpace } from './storage';
+import { assertFileSize, hasFreeSpace } from './storage';
 import { formatSummaryHeader, formatSummaryRow } from './summary-table';
 import { MAX_ZIP_CONTENT_BYTES, MAX_ZIP_FILE_COUNT, ZipWriter } from './zip-writer';
 
@@ -79,8 +79,8 @@ export async function writeArchive(
     assertCapacity(services, files);
     const { database, documents, cache } = services;
     const writer = cache.openWriter(cachePath);
+    const zip = new ZipWriter(writer, isCompressed);
     try {
-        const zip = new ZipWriter(writer, isCompressed);
         await runInSlices(zip.addEntry('summary.csv', encodeSummary(database, files)), { signal });
         for (const [index, { filePath, sizeBytes }] of files.entries()) {
             if (sizeBytes !== null) {
@@ -97,4 +97,5 @@ export async function writeArchive(
     } finally {
         writer.close();
     }
+    assertFileSize(cache, cachePath, zip.sizeBytes);
 }

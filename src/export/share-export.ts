@@ -12,7 +12,7 @@ import { measureFiles, writeArchive } from './archive';
 import { ExportFailure } from './export-failure';
 import { proposeFileName } from './file-name';
 import { renderReport } from './report/render-report';
-import { EXPORT_CACHE_DIRECTORY, hasFreeSpace } from './storage';
+import { assertFileSize, EXPORT_CACHE_DIRECTORY, hasFreeSpace } from './storage';
 
 export interface ShareRequest extends Pick<
     NewExportRecord,
@@ -69,9 +69,7 @@ async function prepareFile(
     if (content === 'recordings' && files.length === 1) {
         const cachePath = `${directory}/${files[0].fileName}.csv`;
         await cache.writeText(cachePath, await documents.readText(files[0].filePath));
-        if (cache.getSize(cachePath) !== files[0].sizeBytes) {
-            throw new ExportFailure({ reason: 'storageFull' });
-        }
+        assertFileSize(cache, cachePath, files[0].sizeBytes);
         return { cachePath, mimeType: 'text/csv' };
     }
 
@@ -130,12 +128,17 @@ export async function shareExport(
 ): Promise<ShareOutcome> {
     const outcome = await shareFile(services, request, options);
     const { result, error } = outcome;
-    insertExportRecord(services.database, {
-        ...request,
-        id: createId(),
-        status: STATUS_BY_RESULT[result],
-        // A study export outlives its subjects, so its record must name none of their files.
-        error: request.subjectId === null && error ? { reason: error.reason } : error,
-    });
+    try {
+        insertExportRecord(services.database, {
+            ...request,
+            id: createId(),
+            status: STATUS_BY_RESULT[result],
+            // A study export outlives its subjects, so its record must name none of their files.
+            error: request.subjectId === null && error ? { reason: error.reason } : error,
+        });
+    } catch (cause) {
+        // On a full disk the operator still has to learn the outcome.
+        console.warn('The export record was not stored.', cause);
+    }
     return outcome;
 }

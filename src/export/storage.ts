@@ -1,5 +1,7 @@
 import type { FileStore } from '@/services/types';
 
+import { ExportFailure } from './export-failure';
+
 /** Directory of the cache store that holds the copies handed to other apps. */
 export const EXPORT_CACHE_DIRECTORY = 'exports';
 
@@ -17,4 +19,11 @@ const RESERVED_BYTES = 1_000_000;
 /** The platforms report a full disk without an error code, so it is inferred from the free space. */
 export function hasFreeSpace(store: FileStore, byteCount = 0): boolean {
     return store.getFreeBytes() >= byteCount + RESERVED_BYTES;
+}
+
+/** On a full disk a write can leave a shorter file without an error. */
+export function assertFileSize(store: FileStore, path: string, expectedBytes: number | null): void {
+    if (store.getSize(path) !== expectedBytes) {
+        throw new ExportFailure({ reason: 'storageFull' });
+    }
 }

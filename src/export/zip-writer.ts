@@ -27,6 +27,8 @@ class DeflatedEntry extends ZipPassThrough {
 
 /** Streams entries, one at a time, into a file. */
 export class ZipWriter {
+    /** Bytes handed to the file so far. */
+    sizeBytes = 0;
     private readonly zip: Zip;
 
     constructor(
@@ -38,6 +40,7 @@ export class ZipWriter {
                 throw error;
             }
             writer.write(chunk);
+            this.sizeBytes += chunk.length;
         });
     }
 

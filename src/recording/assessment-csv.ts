@@ -19,7 +19,6 @@ export function* formatAssessmentCsv(
 ): Computation<string> {
     const module = getModule(moduleId);
     const { status, failureReason, results, riskLevel, riskScore, qualityFlags } = evaluation;
-    const rows = yield* formatCaptureRows(capture);
     const { measuredRateHz } = assessSampling(buildTimeline(capture.samples).timestampsS);
     const summary = formatSummary({
         ...summarizeCapture(module, capture),
@@ -38,5 +37,6 @@ export function* formatAssessmentCsv(
         riskScore,
         qualityFlags: qualityFlags.join(' '),
     });
-    return rows + summary;
+    yield 0;
+    return (yield* formatCaptureRows(capture)) + summary;
 }

@@ -1,4 +1,3 @@
-import { hasFreeSpace } from '@/export/storage';
 import { createTemporaryName } from '@/services/ids';
 import type { FileStore } from '@/services/types';
 
@@ -22,8 +21,6 @@ export async function writeFileAtomically(store: FileStore, path: string, text: 
         await store.move(temporaryPath, path);
     } catch (error) {
         await store.remove(temporaryPath);
-        throw hasFreeSpace(store, expectedSize)
-            ? error
-            : new StorageFullError(`No space for ${expectedSize} bytes.`, { cause: error });
+        throw error;
     }
 }

@@ -6,7 +6,7 @@ import { listCloudExportIds, refreshCloudExport } from '@/crud/uploads';
 import type { AppServices, Database } from '@/db/database';
 
 import { getSubjectDraftDirectory } from './drafts';
-import { attemptCleanup, removeDeletedData } from './file-cleanup';
+import { attemptCleanup, removeDeletedData, VACUUM_MARKER } from './file-cleanup';
 
 /** The rows go first, in one transaction that also marks the files, so no row outlives its file. */
 async function deleteWithFiles(
@@ -35,7 +35,7 @@ export function deleteSubject(services: AppServices, subjectId: string): Promise
     );
     return deleteWithFiles(
         services,
-        [...filePaths, getSubjectDraftDirectory(subjectId)],
+        [...filePaths, getSubjectDraftDirectory(subjectId), VACUUM_MARKER],
         (transaction) => deleteSubjectRow(transaction, subjectId),
     );
 }

@@ -7,6 +7,12 @@ import { removeTemporaryCopies } from '@/export/storage';
 import { TEMPORARY_DIRECTORY } from './atomic-write';
 import { listDrafts, removeDraft } from './drafts';
 
+/**
+ * Recorded like a path in `pending_file_deletions` while the database has to be rewritten. The
+ * paths themselves cannot serve: they hold subject codes, so they must go before the rewrite.
+ */
+export const VACUUM_MARKER = ':vacuum';
+
 /** Runs a clean-up step whose failure loses nothing, because the next start-up repeats it. */
 export async function attemptCleanup(cleanUp: () => Promise<void> | void): Promise<void> {
     try {
@@ -24,15 +30,18 @@ export async function removePendingPath({ database, documents }: AppServices, pa
 
 /** Finishes a deletion: the files, the copies made for export, and stale bytes in the database. */
 export async function removeDeletedData(services: AppServices, paths: string[]): Promise<void> {
-    for (const path of paths) {
-        await services.documents.remove(path);
+    const { database, documents, cache } = services;
+    const filePaths = paths.filter((path) => path !== VACUUM_MARKER);
+    for (const path of filePaths) {
+        await documents.remove(path);
     }
-    await removeTemporaryCopies(services.cache);
-    services.database.transaction((transaction) =>
-        paths.forEach((path) => clearPendingDeletion(transaction, path)),
+    await removeTemporaryCopies(cache);
+    database.transaction((transaction) =>
+        filePaths.forEach((path) => clearPendingDeletion(transaction, path)),
     );
-    if (paths.length > 0) {
-        vacuumDatabase(services.database);
+    if (paths.includes(VACUUM_MARKER)) {
+        vacuumDatabase(database);
+        clearPendingDeletion(database, VACUUM_MARKER);
     }
 }
 

@@ -2,37 +2,24 @@ import dayjs from 'dayjs';
 
 import { runInSlices } from '@/analysis/computation';
 import { DATE_FORMAT } from '@/analysis/history/overall-risk';
-import { getModule } from '@/analysis/modules';
-import { roundToDecimals } from '@/analysis/risk';
 import { insertAnswers } from '@/crud/abc-answers';
 import { insertAssessment, isFileNameUsed } from '@/crud/assessments';
-import type { NewAssessment } from '@/crud/assessments';
-import { clearPendingDeletion, insertPendingDeletion } from '@/crud/pending-file-deletions';
+import {
+    clearPendingDeletion,
+    insertPendingDeletion,
+    listPendingDeletions,
+} from '@/crud/pending-file-deletions';
 import { findSubject } from '@/crud/subjects';
 import type { AppServices } from '@/db/database';
 import { findUnusedFileName, proposeFileName } from '@/export/file-name';
+import { hasFreeSpace } from '@/export/storage';
 
 import { formatAssessmentCsv } from './assessment-csv';
-import { writeFileAtomically } from './atomic-write';
+import { StorageFullError, writeFileAtomically } from './atomic-write';
+import { buildAssessment } from './build-assessment';
 import { removeDraft } from './drafts';
 import type { EvaluatedDraft } from './evaluate-draft';
 import { attemptCleanup, removePendingPath } from './file-cleanup';
-
-function buildAssessment(draft: EvaluatedDraft, fileName: string, filePath: string): NewAssessment {
-    const { id, subjectId, moduleId, startedAt, sequenceId, thresholds } = draft;
-    const { params, startS, endS, endReason } = draft.capture;
-    const { status, ...evaluation } = draft.evaluation;
-    return {
-        ...{ id, subjectId, moduleId, startedAt, sequenceId, thresholds, params, endReason },
-        ...evaluation,
-        status: status === 'valid' ? 'saved' : 'failed',
-        methodVersion: getModule(moduleId).methodVersion,
-        durationS: roundToDecimals(endS - startS, 3),
-        fileName,
-        filePath,
-        note: '',
-    };
-}
 
 /**
  * Stores the CSV and the row, both or neither, and then removes the draft. The path is marked for
@@ -52,14 +39,19 @@ export async function saveAssessment(
 
     const directory = `recordings/${dayjs(draft.startedAt).format(DATE_FORMAT)}`;
     const getPath = (name: string) => `${directory}/${name}.csv`;
+    // A pending path belongs to a save or a deletion in progress, which may still remove it.
+    const pendingPaths = listPendingDeletions(database).map((path) => path.toLowerCase());
     const fileName = findUnusedFileName(
         requestedFileName ?? proposeFileName(subject.code, draft.moduleId, draft.startedAt),
-        (name) => isFileNameUsed(database, name) || documents.getSize(getPath(name)) !== null,
+        (name) =>
+            isFileNameUsed(database, name) ||
+            pendingPaths.includes(getPath(name).toLowerCase()) ||
+            documents.getSize(getPath(name)) !== null,
     );
     const filePath = getPath(fileName);
 
-    insertPendingDeletion(database, filePath);
     try {
+        insertPendingDeletion(database, filePath);
         await writeFileAtomically(documents, filePath, text);
         database.transaction((transaction) => {
             insertAssessment(transaction, buildAssessment(draft, fileName, filePath));
@@ -68,7 +60,9 @@ export async function saveAssessment(
         });
     } catch (error) {
         await attemptCleanup(() => removePendingPath(services, filePath));
-        throw error;
+        throw hasFreeSpace(documents, text.length)
+            ? error
+            : new StorageFullError(`No space for ${text.length} bytes.`, { cause: error });
     }
     await attemptCleanup(() => removeDraft(documents, draft));
 }

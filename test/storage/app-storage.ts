@@ -1,8 +1,12 @@
+import { walkingModule } from '@/analysis/modules/walking';
 import { findAssessment } from '@/crud/assessments';
 import type { Assessment } from '@/crud/assessments';
 import { upsertSubject } from '@/crud/subjects';
 import type { SubjectFields } from '@/crud/subjects';
 import type { AppServices } from '@/db/database';
+import { writeDraft } from '@/recording/drafts';
+import { evaluateDraft } from '@/recording/evaluate-draft';
+import type { EvaluatedDraft } from '@/recording/evaluate-draft';
 import { openStorage } from '@/recording/open-storage';
 import { createId } from '@/services/ids';
 
@@ -15,6 +19,8 @@ import { FakeKeyValueStore } from '../../dev/fakes/key-value-store';
 import { createFakeServices } from '../../dev/fakes/services';
 import type { FakeServices } from '../../dev/fakes/services';
 import { openFakeSqlite } from '../../dev/fakes/sqlite';
+import { createCapture } from '../../dev/signals/capture';
+import { generateWalk } from '../../dev/signals/walking';
 
 export type TestStorage = FakeServices & AppServices;
 
@@ -66,4 +72,19 @@ export async function addAssessment(
     test: GeneratedTest = createAbcTest(50),
 ): Promise<Assessment> {
     return findAssessment(services.database, await recordTest(services, subjectId, test))!;
+}
+
+/** A 5 s walk that is in its draft file and analysed, as when the Save sheet opens. */
+export async function addDraft(services: AppServices, subjectId: string): Promise<EvaluatedDraft> {
+    const { samples } = generateWalk({ durationS: 5, sampleRateHz: 50 });
+    const draft = {
+        id: createId(),
+        subjectId,
+        moduleId: walkingModule.id,
+        startedAt: new Date().toISOString(),
+        sequenceId: null,
+        capture: createCapture(walkingModule, { samples, endReason: 'operator' }),
+    };
+    await writeDraft(services.documents, draft);
+    return evaluateDraft(services.database, draft);
 }

@@ -34,8 +34,9 @@ export function parseEndpointUrl(text: string): { url: string } | { problem: End
     if (trimmed.length > MAX_ENDPOINT_URL_LENGTH) {
         return { problem: 'tooLong' };
     }
-    const address = trimmed.includes('://') ? trimmed : `https://${trimmed}`;
-    if (/\s/.test(address) || !z.url({ protocol: /^https?$/ }).safeParse(address).success) {
+    const hasScheme = /^(https?[:/]|\w+:\/\/)/i.test(trimmed);
+    const address = hasScheme ? trimmed : `https://${trimmed}`;
+    if (!/^https?:\/\/\S+$/i.test(address) || !z.url().safeParse(address).success) {
         return { problem: 'malformed' };
     }
     const { protocol, hostname, username, password, href } = new URL(address);

@@ -8,11 +8,11 @@ export const UPLOAD_TIMEOUT_MS = 20_000;
 const MAX_BODY_LENGTH = 4000;
 const MAX_DETAIL_LENGTH = 200;
 
-/** Error pages are often HTML, whose tags would crowd out the message. */
+/** Error pages are often HTML, whose tags, styles and scripts would crowd out the message. */
 function describeResponse(status: number, body: string): string {
     const text = body
         .slice(0, MAX_BODY_LENGTH)
-        .replace(/<[^<>]*>/g, ' ')
+        .replace(/<(style|script)\b[\s\S]*?(<\/\1>|$)|<[^<>]*>/gi, ' ')
         .trim();
     return shortenText(`HTTP ${status}${text && `: ${text}`}`, MAX_DETAIL_LENGTH);
 }

@@ -45,11 +45,12 @@ async function attemptUpload(
     if (isDelivered(database, assessmentId, endpoint.url)) {
         return { status: 'done', error: null };
     }
-    if (documents.getSize(filePath) === null) {
-        return { status: 'failed', error: { reason: 'missingFile', detail: `${fileName}.csv` } };
-    }
     if (!(await network.isConnected())) {
         return { status: 'pending', error: { reason: 'network' } };
+    }
+    // Checked after the await above, during which the assessment may have been deleted.
+    if (documents.getSize(filePath) === null) {
+        return { status: 'failed', error: { reason: 'missingFile', detail: `${fileName}.csv` } };
     }
     const body = new FormData();
     body.append('file', documents.getFormPart(filePath));

@@ -15,9 +15,17 @@ export const SUMMARY_PREFIX = '#';
 
 const ROWS_PER_STEP = 250;
 
-/** Text that a spreadsheet would run as a formula gets a leading apostrophe; numbers never do. */
+function removeLineBreaks(cell: Cell): Cell {
+    return typeof cell === 'string' ? cell.replace(/[\r\n\u2028\u2029]+/g, ' ') : cell;
+}
+
+/**
+ * One line per row. Text that a spreadsheet would run as a formula gets a leading apostrophe;
+ * numbers never do.
+ */
 export function formatRows(rows: Cell[][]): string {
-    return `${Papa.unparse(rows, { newline: '\n', escapeFormulae: true })}\n`;
+    const cells = rows.map((row) => row.map(removeLineBreaks));
+    return `${Papa.unparse(cells, { newline: '\n', escapeFormulae: true })}\n`;
 }
 
 function formatSampleRange(columns: Float64Array[], startIndex: number, endIndex: number): string {

@@ -56,6 +56,7 @@ export function findHeader(lines: string[]): Header {
         }
     }
     throw new CsvError(
-        `Line 1: expected a header with the columns ${REQUIRED_SAMPLE_COLUMNS.join(', ')}.`,
+        `Line 1: expected a header with the columns ${REQUIRED_SAMPLE_COLUMNS.join(', ')} ` +
+            `(a recording) or ${ANSWER_COLUMNS.join(', ')} (a questionnaire).`,
     );
 }

@@ -59,7 +59,12 @@ class TableReader {
     private readRow(cells: string[], lineNumber: number): void {
         const firstCell = cells[0].trim();
         if (firstCell.startsWith(SUMMARY_PREFIX)) {
-            this.summary[firstCell.slice(SUMMARY_PREFIX.length).trim()] = cells[1]?.trim() ?? '';
+            // Joining keeps an unquoted decimal comma, as in `#params.distanceM,7,5`, from reading as 7.
+            const value = cells
+                .slice(1)
+                .filter((cell) => cell.trim() !== '')
+                .join(this.header.delimiter);
+            this.summary[firstCell.slice(SUMMARY_PREFIX.length).trim()] = value.trim();
         } else if (firstCell !== '' || cells.some((cell) => cell.trim() !== '')) {
             this.readNumbers(cells, lineNumber);
         }
@@ -68,6 +73,9 @@ class TableReader {
     private readNumbers(cells: string[], lineNumber: number): void {
         const { columns, cellCount } = this.header;
         const { columnValues, rowCount } = this;
+        if (rowCount === MAX_ROW_COUNT) {
+            throw new CsvError(`Line ${lineNumber}: the limit is ${MAX_ROW_COUNT} rows.`);
+        }
         if (cells.length < cellCount || cells.slice(cellCount).some((cell) => cell.trim())) {
             throw new CsvError(
                 `Line ${lineNumber} has ${cells.length} cells; the header has ${cellCount}.`,
@@ -101,7 +109,7 @@ function readAnswers(reader: TableReader): Answers {
     itemIndices.forEach((itemIndex, rowIndex) => {
         const value = values[rowIndex];
         const line = `Line ${reader.lineNumbers[rowIndex]}`;
-        if (answers[itemIndex - 1] !== null) {
+        if (answers[itemIndex - 1] !== null || itemIndices.indexOf(itemIndex) < rowIndex) {
             throw new CsvError(
                 `${line}: itemIndex ${itemIndex} is repeated or outside 1-${ABC_ITEM_COUNT}.`,
             );
@@ -132,7 +140,7 @@ function splitLines(text: string): string[] {
 export function* parseRecordingCsv(text: string): Computation<RecordingCsv> {
     const lines = splitLines(text);
     const header = findHeader(lines);
-    const reader = new TableReader(header, lines.length);
+    const reader = new TableReader(header, Math.min(lines.length, MAX_ROW_COUNT));
     reader.readLines(
         lines.slice(0, header.lineIndex).filter((line) => line.trim().startsWith(SUMMARY_PREFIX)),
         1,

@@ -40,11 +40,12 @@ function readGroup(group: string, summary: SummaryText): ModuleParams {
     );
 }
 
-function parseRows<Output>(schema: z.ZodType<Output>, group: string, fields: object): Output {
+function parseRows<Output>(schema: z.ZodType<Output>, group: string, fields: ModuleParams): Output {
     const { data, error } = schema.safeParse(fields);
     if (error) {
         const [{ path, message }] = error.issues;
-        throw new CsvError(`${group}.${path.join('.')}: ${message}.`);
+        const value = JSON.stringify(fields[String(path[0])]);
+        throw new CsvError(`#${group}.${path.join('.')} is ${value}. ${message}.`);
     }
     return data;
 }

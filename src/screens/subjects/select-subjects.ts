@@ -15,9 +15,11 @@ function getLastActivity(subject: SubjectListItem): string {
 /** Text keys, because `Intl.Collator` is too slow on Hermes for thousands of subjects. */
 const SORT_KEYS: Record<SubjectOrder, (subject: SubjectListItem) => string> = {
     lastAssessed: getLastActivity,
-    // Padding the numbers puts S-2 before S-10.
+    // Padding the numbers puts S-2 before S-10, and decomposing puts Å with A.
     code: ({ codeKey }) =>
-        codeKey.replace(/\d+/g, (digits) => digits.padStart(PADDED_NUMBER_LENGTH, '0')),
+        codeKey
+            .normalize('NFD')
+            .replace(/\d+/g, (digits) => digits.padStart(PADDED_NUMBER_LENGTH, '0')),
     risk: (subject) => OVERALL_LEVELS.indexOf(subject.overallLevel) + getLastActivity(subject),
 };
 
