@@ -6,7 +6,7 @@ const ESBUILD_PACKAGES = [
     'lucide-react-native',
     '@shopify/flash-list',
     'expo-router',
-    'react-native-(gesture-handler|reanimated|screens|svg|worklets)',
+    'react-native-(gesture-handler|reanimated|screens|worklets)',
 ].join('|');
 
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
@@ -27,6 +27,8 @@ function createPlatformProject(platform) {
     return {
         ...preset,
         testRegex: `/(${PLATFORM_TEST_PATHS.join('|')})(.*\\.)?test\\.tsx?$`,
+        // `index.test.ts` loads the other flows.
+        testPathIgnorePatterns: ['/test/flows/(?!index\\.)'],
         roots: ['src', 'dev', 'test', 'scripts'].map((directory) => `<rootDir>/${directory}`),
         modulePathIgnorePatterns: ['<rootDir>/dev/package.json'],
         transform: {
@@ -49,7 +51,7 @@ function createPlatformProject(platform) {
         ],
         setupFilesAfterEnv: ['<rootDir>/test/setup/console.ts'],
         // Globals are slow to look up in jest's sandbox, and numeric loops do so constantly.
-        sandboxInjectedGlobals: ['Math'],
+        sandboxInjectedGlobals: ['Math', 'Number', 'Object', 'Array', 'Float64Array', 'Error'],
     };
 }
 
@@ -72,5 +74,5 @@ module.exports = {
     projects: [createNodeProject(), ...['ios', 'android'].map(createPlatformProject)],
     // The default leaves one core idle, which halves the speed of a two-core machine.
     maxWorkers: 2,
-    testTimeout: 120_000,
+    testTimeout: 60_000,
 };

@@ -11,6 +11,7 @@ import { invalidateStoredQueries } from './use-stored-query';
 
 interface ActionOptions<Result> {
     onSuccess?: (result: Result) => void;
+    onError?: () => void;
     /** The action leaves the screen, so after one success a further tap does nothing. */
     isFinal?: boolean;
     /** The caller shows `errorMessage` itself; otherwise a dialog does. */
@@ -20,7 +21,7 @@ interface ActionOptions<Result> {
 /** Writes to the phone's storage. A second tap while it runs is ignored, and a failure is shown. */
 export function useAction<Input = void, Result = void>(
     write: (services: AppServices, input: Input) => Result | Promise<Result>,
-    { onSuccess, isFinal = false, showsOwnError = false }: ActionOptions<Result> = {},
+    { onSuccess, onError, isFinal = false, showsOwnError = false }: ActionOptions<Result> = {},
 ) {
     const services = useServices();
     const queryClient = useQueryClient();
@@ -35,6 +36,7 @@ export function useAction<Input = void, Result = void>(
         mutationFn: async (input: Input) => write(services, input),
         onSuccess: (result) => onSuccess?.(result),
         onError: (error) => {
+            onError?.();
             if (!showsOwnError) {
                 void services.dialogs.showDialog({
                     title: t('errors.write.title'),

@@ -87,7 +87,11 @@ export class Recorder {
                 this.collector.addSample(sample),
             ),
         );
-        this.countDown(COUNTDOWN_S);
+        if (AppState.currentState === 'background') {
+            this.abort('backgrounded');
+        } else {
+            this.countDown(COUNTDOWN_S);
+        }
     }
 
     getElapsedS(monotonicTimeS?: number): number {
@@ -96,12 +100,14 @@ export class Recorder {
 
     /** Ends the test by hand, at the moment when the operator touched the control. */
     stop(touchedAtS?: number): void {
-        this.complete('operator', this.getElapsedS(touchedAtS));
+        if (this.isRunning) {
+            this.complete('operator', this.getElapsedS(touchedAtS));
+        }
     }
 
     /** Keeps recording, but defers any ending while the operator answers a question. */
     suspend(): void {
-        this.isSuspended = true;
+        this.isSuspended = this.isRunning;
     }
 
     resume(): void {
@@ -114,8 +120,10 @@ export class Recorder {
 
     /** Ends a suspended test with the samples up to `endS`, whatever happened since. */
     endAsNotCompleted(endS: number): void {
-        this.cancel();
-        this.listener.onEnd(this.buildEnding('notCompleted', endS));
+        if (this.isSuspended) {
+            this.cancel();
+            this.listener.onEnd(this.buildEnding('notCompleted', endS));
+        }
     }
 
     /** Releases the sensors, the timers and the display, and reports nothing. */
@@ -222,9 +230,6 @@ export class Recorder {
     }
 
     private finish(cue: 'end' | 'abort', ending: RecorderEnding): void {
-        if (!this.isRunning) {
-            return;
-        }
         this.cancel();
         this.playTone(cue);
         this.services.feedback.vibrate(cue);

@@ -1,7 +1,10 @@
-// Each factory runs only in a test that imports its module.
 import 'react-native-unistyles/mocks';
 import '@/theme/unistyles';
 
+// The preset's `jest.fn` would keep every one of the React scheduler's calls in memory.
+performance.now = Date.now;
+
+// Each factory runs only in a test that imports its module.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 // expo-router's testing library installs this mock too. It lacks `useReducedMotion`.
@@ -16,6 +19,16 @@ jest.mock(
     'react-native-safe-area-context',
     () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-svg', () => ({
+    __esModule: true,
+    default: 'Svg',
+    ...Object.fromEntries(
+        ['Svg', 'G', 'Path', 'Circle', 'Ellipse', 'Line', 'Polygon', 'Polyline', 'Rect'].map(
+            (name) => [name, name],
+        ),
+    ),
+    Text: 'SvgText',
+}));
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottom-sheet'));
 
 // Nothing is laid out in jest, so FlashList gets a viewport that is tall enough for every row.

@@ -43,7 +43,7 @@ export async function runAction(action: () => unknown): Promise<void> {
     const { stackTraceLimit } = Error;
     Error.stackTraceLimit = RENDER_STACK_TRACE_LIMIT;
     try {
-        await act(async () => void (await action()));
+        await act(async () => void action());
         for (let round = 0; round < FLUSH_ROUND_COUNT; round++) {
             await act(async () => jest.advanceTimersByTime(0));
         }

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import type { AppStateStatus } from 'react-native';
 
-import type { Faults } from '../../dev/faults';
 import { advanceTime, runAction, services } from './app';
 import { emitAppState } from './app-state';
+import type { Faults } from '../../dev/faults';
 
 type Name = string | RegExp;
 type Role = 'button' | 'radio' | 'checkbox' | 'tab';

@@ -5,9 +5,9 @@ import { upsertSubject } from '@/crud/subjects';
 import type { SubjectFields } from '@/crud/subjects';
 import { createId } from '@/services/ids';
 
+import { launchApp, services } from './app';
 import { getTimeDaysAgo, recordTest } from '../../dev/demo/record-test';
 import type { GeneratedTest } from '../../dev/demo/record-test';
-import { launchApp, services } from './app';
 
 export const ENDPOINT_URL = 'https://clinic.test/upload';
 

@@ -36,6 +36,10 @@ export function useDraftReview(draft: Draft, isRecovered: boolean) {
     const discard = useAction(() => removeDraft(documents, draft), {
         isFinal: true,
         onSuccess: () => leave(goBack),
+        onError: () =>
+            setState((current) =>
+                current.step === 'computing' ? { step: 'paused', hasFailed: false } : current,
+            ),
     });
     const save = useAction(
         (_, { evaluated, fileName }: { evaluated: EvaluatedDraft; fileName?: string }) =>
@@ -49,7 +53,9 @@ export function useDraftReview(draft: Draft, isRecovered: boolean) {
     );
 
     const liftGuard = useLeaveGuard(state.step !== 'invalid', async () => {
-        if (state.step === 'storing' || save.isRunning) {
+        // A trial of a sequence is about to save itself and leave, which would outdate the question.
+        const isSavingItself = draft.sequenceId !== null && state.step === 'computing';
+        if (state.step === 'storing' || isSavingItself || save.isRunning) {
             return false;
         }
         const choice = await askLeave(dialogs, isStored);
