@@ -33,8 +33,8 @@ export function emulateTextScale(fontScale: number): void {
     if (fontScale === 1) {
         return;
     }
-    const getDimensions = Dimensions.get.bind(Dimensions);
-    Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
+    Object.assign(Dimensions.get('window'), { fontScale });
+    Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale }));
     new MutationObserver(() =>
         document
             .querySelectorAll<HTMLElement>('[dir="auto"], span, input, textarea')

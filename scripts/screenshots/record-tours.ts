@@ -80,14 +80,14 @@ const exporting: Tour = async (app, camera) => {
     await app.fill('Server address', 'http://localhost:9/upload');
     await app.press('Save');
     await app.toggleFault('Go offline');
-    await app.press('Export');
+    await app.openSheet('Export');
     await app.press('Choose', 'radio');
     await camera.capture('choose-files');
     await app.press('All', 'radio');
     await app.press(/^Cloud/);
     await camera.capture('pending');
     await app.press('Done');
-    await app.press('Export');
+    await app.openSheet('Export');
     await app.press('PDF report', 'radio');
     await camera.capture('report');
     await app.press(/^E-mail/);

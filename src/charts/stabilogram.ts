@@ -17,7 +17,7 @@ const RING_RADII_MPS2 = [0.1, 0.2, 0.3, 0.4, 0.6, 0.8, 1, 1.5, 2, 3, 4, 6, 8, 10
 const MAX_POINT_COUNT = 1500;
 const MAX_PLOT_DIAMETER = 260;
 
-/** Below this width the direction labels are left out. */
+/** Below this width the labels are left out. */
 const MIN_LABELLED_WIDTH = 200;
 
 /** The smallest round radius that holds every point and ellipse. */
@@ -37,20 +37,21 @@ export function getStabilogramRadius(sways: Sway[]): number {
     return RING_RADII_MPS2.find((radius) => radius >= extent) ?? Math.ceil(extent);
 }
 
-function drawRings([x, y]: Point, radius: number, radiusMps2: number): Shape[] {
+function drawRings([x, y]: Point, radius: number): Shape[] {
     const axes = `M${x - radius},${y}H${x + radius}M${x},${y - radius}V${y + radius}`;
-    const labelOffset = radius * Math.SQRT1_2 + 5;
+
     return [
         {
             path: axes + traceEllipse([x, y], radius) + traceEllipse([x, y], radius / 2),
             stroke: 'grid',
         },
-        { text: String(radiusMps2), x: x + labelOffset, y: y - labelOffset, anchor: 'start' },
     ];
 }
 
-function drawDirections([x, y]: Point, radius: number): Shape[] {
+function drawLabels([x, y]: Point, radius: number, radiusMps2: number): Shape[] {
+    const ringOffset = radius * Math.SQRT1_2 + 5;
     return [
+        { text: String(radiusMps2), x: x + ringOffset, y: y - ringOffset, anchor: 'start' },
         { text: t('charts.forward'), x, y: y - radius - 11 },
         { text: t('charts.back'), x, y: y + radius + 11 },
         { text: t('charts.left'), x: x - radius - 5, y, anchor: 'end' },
@@ -69,8 +70,8 @@ export function drawStabilogram(
     const height = 2 * radius + (isLabelled ? 40 : 8);
     const center: Point = [width / 2, height / 2];
     const frame = [
-        ...drawRings(center, radius, radiusMps2),
-        ...(isLabelled ? drawDirections(center, radius) : []),
+        ...drawRings(center, radius),
+        ...(isLabelled ? drawLabels(center, radius, radiusMps2) : []),
     ];
     if (!sway) {
         return { width, height, shapes: frame };

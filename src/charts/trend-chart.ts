@@ -136,6 +136,10 @@ export function drawTrendChart(trend: Trend, width: number, height: number): Tre
 
     const markerPoints = fallTimesMs.map((timeMs): Point => [x(timeMs), yRange[0] - 6]);
 
+    const normPoints: Point[] = trend.norm
+        ? [[xRange[1] - LABEL_HALF_WIDTH, y(trend.norm.value)]]
+        : [];
+
     const tickFormat = startMs === endMs ? 'D MMM YYYY' : getTickFormat(endMs - startMs);
     const maxTickCount = Math.floor(width / 70);
     const ticks = startMs === endMs ? [new Date(startMs)] : x.ticks(maxTickCount);
@@ -145,7 +149,7 @@ export function drawTrendChart(trend: Trend, width: number, height: number): Tre
         .map((tick) => drawXLabel(dayjs(tick).format(tickFormat), x(tick), width, height));
 
     const shapes: Shape[] = [
-        ...drawBands(trend, y, xRange, [...points, ...markerPoints]),
+        ...drawBands(trend, y, xRange, [...points, ...markerPoints, ...normPoints]),
         ...drawYLabels(y),
         ...xLabels,
         ...drawNorm(trend, y, xRange),

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { chromium } from 'playwright-core';
 import type { Browser, Locator, Page } from 'playwright-core';
@@ -13,6 +14,7 @@ export interface Device {
 type Role = Parameters<Page['getByRole']>[0];
 
 const FIRST_BUNDLE_TIMEOUT_MS = 300_000;
+const SHEET_ANIMATION_MS = 1000;
 const ACTION_TIMEOUT_MS = 45_000;
 
 /** A phone with a notch from this height on, and one with a plain status bar below it. */
@@ -81,6 +83,12 @@ export class AppPage {
 
     waitForText(text: string | RegExp): Promise<void> {
         return this.page.getByText(text).filter({ visible: true }).first().waitFor();
+    }
+
+    /** Waits for the sheet to come to rest; a click on a moving sheet would scroll the page. */
+    async openSheet(name: string): Promise<void> {
+        await this.press(name);
+        await sleep(SHEET_ANIMATION_MS);
     }
 
     async pressInDevPanel(name: string): Promise<void> {

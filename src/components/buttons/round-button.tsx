@@ -35,7 +35,7 @@ const styles = StyleSheet.create((theme) => ({
     circle: (background: ColorName, diameter: number) => ({
         width: diameter,
         height: diameter,
-        flexGrow: 0,
+
         borderRadius: theme.radius.pill,
         alignItems: 'center',
         justifyContent: 'center',

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { ColorName } from '@/theme/tokens';
 
 import type { ChoiceProps } from './choice-list';
+import { useIsLargeText } from '../primitives/large-text';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 
@@ -12,7 +13,9 @@ interface SegmentsProps<Value> extends ChoiceProps<Value> {
 }
 
 function Segments<Value>({ label, choices, value, onChange, isChip }: SegmentsProps<Value>) {
+    const hasEqualWidths = !useIsLargeText() && choices.length === 2;
     // With nothing selected, each segment needs a shape of its own to read as a button.
+
     const restingColor = value === null && !isChip ? 'page' : 'card';
     return (
         <View role="radiogroup" aria-label={label} style={isChip ? styles.chips : styles.track}>
@@ -24,7 +27,7 @@ function Segments<Value>({ label, choices, value, onChange, isChip }: SegmentsPr
                         role="radio"
                         aria-checked={isSelected}
                         onPress={() => onChange(choice.value)}
-                        containerStyle={!isChip && styles.cell(choices.length)}
+                        containerStyle={!isChip && styles.cell(hasEqualWidths ? 0 : 'auto')}
                         style={styles.segment(isSelected ? 'accent' : restingColor, isChip)}
                     >
                         <Text
@@ -69,9 +72,9 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.space(6.5),
         backgroundColor: theme.colors.card,
     },
-    cell: (choiceCount: number) => ({
+    cell: (flexBasis: 'auto' | 0) => ({
         flexGrow: 1,
-        minWidth: choiceCount === 2 ? '50%' : theme.size.target,
+        flexBasis,
         maxWidth: '100%',
         padding: theme.space(0.5),
     }),

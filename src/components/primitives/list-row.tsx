@@ -1,12 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { ColorName, TextVariant } from '@/theme/tokens';
 
 import { Icon } from './icon';
+import { useIsLargeText } from './large-text';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -26,8 +27,6 @@ interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
     accessory?: ReactNode;
 }
 
-const MIN_TEXT_WIDTH = 120;
-
 export function ListRow(props: ListRowProps) {
     const {
         title,
@@ -40,13 +39,13 @@ export function ListRow(props: ListRowProps) {
         accessory,
         ...touchable
     } = props;
-    const { fontScale } = useWindowDimensions();
+    const isLargeText = useIsLargeText();
     const hasChevron = touchable.onPress && !badge && accessory === undefined;
     const content = (
         <Row gap={3} style={styles.row}>
             {icon && <Icon icon={icon} size={22} color={color} />}
-            <Row fill spread gap={2}>
-                <Column gap={0.5} style={styles.text(badge ? MIN_TEXT_WIDTH * fontScale : 0)}>
+            <View style={styles.body(isLargeText)}>
+                <Column gap={0.5} fill={!isLargeText}>
                     <Text variant={titleVariant} color={color}>
                         {title}
                     </Text>
@@ -58,7 +57,7 @@ export function ListRow(props: ListRowProps) {
                 </Column>
                 {Boolean(value) && <Text color="muted">{value}</Text>}
                 {badge}
-            </Row>
+            </View>
             {hasChevron ? <Icon icon={ChevronRight} color="muted" /> : accessory}
         </Row>
     );
@@ -79,7 +78,11 @@ export function ValueRow({ label, value }: { label: string; value: string }) {
 
 const styles = StyleSheet.create((theme) => ({
     row: { minHeight: theme.size.pill, paddingVertical: theme.space(3) },
-    // Beside a badge the text wraps down to this width before the badge moves under it.
-    text: (minWidth: number) => ({ flexGrow: 1, flexShrink: 1, flexBasis: minWidth || 'auto' }),
+    body: (isStacked: boolean) => ({
+        flex: 1,
+        flexDirection: isStacked ? 'column' : 'row',
+        alignItems: isStacked ? 'flex-start' : 'center',
+        gap: theme.space(2),
+    }),
     valueRow: { paddingVertical: theme.space(3.5) },
 }));

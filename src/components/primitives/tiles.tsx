@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useIsLargeText } from './large-text';
 import { Touchable } from './touchable';
 
 export function TileGrid({ children }: { children: ReactNode }) {
@@ -16,14 +17,17 @@ interface TileProps {
     children: ReactNode;
 }
 
-const SINGLE_COLUMN_FONT_SCALE = 1.3;
-
 export function Tile({ columnCount = 2, onPress, label, children }: TileProps) {
-    const { fontScale } = useWindowDimensions();
-    const cell = styles.cell(fontScale > SINGLE_COLUMN_FONT_SCALE ? 1 : columnCount);
+    const cell = styles.cell(useIsLargeText() ? 1 : columnCount);
     const surface = styles.surface(columnCount);
     return onPress ? (
-        <Touchable aria-label={label} onPress={onPress} containerStyle={cell} style={surface}>
+        <Touchable
+            isStretched
+            aria-label={label}
+            onPress={onPress}
+            containerStyle={cell}
+            style={surface}
+        >
             {children}
         </Touchable>
     ) : (

@@ -10,6 +10,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
     style?: StyleProp<ViewStyle>;
     /** The position within the parent. */
     containerStyle?: StyleProp<ViewStyle>;
+    /** Fills a container that its row stretches. Elsewhere Yoga would grow it to the free height. */
+    isStretched?: boolean;
 }
 
 /** The one pressable of the app. Reanimated skips its animation when motion is reduced. */
@@ -17,12 +19,13 @@ export function Touchable({
     children,
     style,
     containerStyle,
+    isStretched = false,
     onPressIn,
     ...props
 }: TouchableProps) {
+    const flexGrow = isStretched ? 1 : 0;
     const pressure = useSharedValue(0);
     const animatedStyle = useAnimatedStyle(() => ({
-        flexGrow: 1,
         opacity: 1 - 0.3 * pressure.get(),
         transform: [{ scale: 1 - 0.02 * pressure.get() }],
     }));
@@ -38,8 +41,8 @@ export function Touchable({
             onPressOut={() => pressure.set(withTiming(0, { duration: 160 }))}
             {...props}
         >
-            <Animated.View style={animatedStyle}>
-                <View style={[styles.surface, style, props.disabled && styles.disabled]}>
+            <Animated.View style={[{ flexGrow }, animatedStyle]}>
+                <View style={[{ flexGrow }, style, props.disabled && styles.disabled]}>
                     {children}
                 </View>
             </Animated.View>
@@ -48,6 +51,5 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-    surface: { flexGrow: 1 },
     disabled: { opacity: 0.35 },
 });

@@ -17,7 +17,7 @@ export const setup = {
 
 /** Per parameter: its field label, its options, and how each value reads in a description. */
 export const params = {
-    distanceM: { label: 'Distance', description: '{{value}} m' },
+    distanceM: { label: 'Distance', description: '{{value}}\u00a0m' },
     durationS: { label: 'Duration' },
     phonePosition: {
         label: 'Phone position',
@@ -156,7 +156,7 @@ export const questionnaire = {
     next: 'Next',
     finish: 'Finish',
     slider: 'Confidence',
-    unanswered: 'Slide, or press − or +',
+    unanswered: 'Slide, or press −\u00a0or\u00a0+',
     confirmLeave: {
         title: 'Discard the questionnaire?',
         message: 'The answers given so far will not be saved.',

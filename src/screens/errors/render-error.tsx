@@ -6,9 +6,12 @@ import { StateView } from '@/components/feedback/state-view';
 import { Screen } from '@/components/layout/screen';
 import { goHome } from '@/hooks/navigation';
 import { t } from '@/locale';
+import { IDLE_RECORDING_STATE, useRecordingStore } from '@/stores/recording';
 
 export function RenderErrorScreen({ retry }: ErrorBoundaryProps) {
     const recover = async () => {
+        // A recording screen that failed to render never released its reservation.
+        useRecordingStore.setState(IDLE_RECORDING_STATE);
         await retry();
         goHome();
     };

@@ -5,6 +5,7 @@ import { SEQUENCE_TRIAL_DURATION_S } from '@/analysis/history/balance-sequence';
 import { posturalModule } from '@/analysis/modules/postural';
 import type { Stance } from '@/analysis/sway/stance';
 import { PillButton } from '@/components/buttons/pill-button';
+import { Notice } from '@/components/feedback/notice';
 import { ProgressBar } from '@/components/feedback/progress-bar';
 import { SubjectGate } from '@/components/feedback/subject-gate';
 import { Screen } from '@/components/layout/screen';
@@ -16,6 +17,7 @@ import { Text } from '@/components/primitives/text';
 import type { SubjectRecord } from '@/crud/subject-record';
 import { useSetting } from '@/hooks/use-setting';
 import { t } from '@/locale';
+import { describeFailure } from '@/locale/describe-result';
 import { formatDateTime } from '@/locale/format';
 import { requestRecording } from '@/stores/recording';
 
@@ -99,9 +101,16 @@ function SequenceGuide({ record: { subject, history } }: { record: SubjectRecord
             footer={footer}
         >
             <ProgressBar label={position} progress={stance ? currentIndex / trials.length : 1} />
-            {stance && latestTrial && latestTrial.id !== initialEntryId && (
-                <RestNotice key={latestTrial.id} />
+            {latestTrial?.failureReason && (
+                <Notice
+                    isError
+                    message={describeFailure(posturalModule.id, latestTrial.failureReason, {})}
+                />
             )}
+            {stance &&
+                latestTrial &&
+                !latestTrial.failureReason &&
+                latestTrial.id !== initialEntryId && <RestNotice key={latestTrial.id} />}
             {stance && <Instructions stance={stance} />}
             {stance && <SoundOffNotice />}
             {stance && <PlacementCard moduleId={posturalModule.id} placement="lowerBack" />}

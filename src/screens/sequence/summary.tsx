@@ -12,7 +12,6 @@ import { Chart } from '@/components/charts/chart';
 import { QueryGate } from '@/components/feedback/query-gate';
 import { Screen } from '@/components/layout/screen';
 import { Footnote } from '@/components/primitives/card';
-import { Column } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { Tile, TileGrid } from '@/components/primitives/tiles';
 import { findAssessment } from '@/crud/assessments';
@@ -90,11 +89,9 @@ function TrialTile({ trial, reference, radiusMps2 }: TrialTileProps) {
             label={joinParts(condition, headline, area)}
             onPress={entry && (() => router.navigate(`/results/${entry.id}`))}
         >
-            <Column fill>
-                <Text variant="label" color="muted">
-                    {condition}
-                </Text>
-            </Column>
+            <Text variant="label" color="muted">
+                {condition}
+            </Text>
             <Chart
                 summary={t('modules.postural.stabilogramSummary')}
                 draw={(width) => drawStabilogram(sway, width, { radiusMps2 })}

@@ -46,7 +46,7 @@ export function SettingsScreen() {
                 <ListRow
                     icon={CloudUpload}
                     title={t('settings.cloud.title')}
-                    value={endpointUrl ? new URL(endpointUrl).host : t('settings.cloud.off')}
+                    subtitle={endpointUrl ? new URL(endpointUrl).host : t('settings.cloud.off')}
                     onPress={openPage('cloud')}
                 />
             </Group>

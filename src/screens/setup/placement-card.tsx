@@ -1,9 +1,10 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { useUnistyles } from 'react-native-unistyles';
 
 import type { ModuleId } from '@/analysis/modules';
 import { Card } from '@/components/primitives/card';
+import { useIsLargeText } from '@/components/primitives/large-text';
 import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { t } from '@/locale';
@@ -71,13 +72,14 @@ export function PlacementCard({
     placement: Placement;
     moduleId: ModuleId;
 }) {
-    const { fontScale } = useWindowDimensions();
+    const isLargeText = useIsLargeText();
+    const Stack = isLargeText ? Column : Row;
     const safety = t(`modules.${moduleId}.safety`, { defaultValue: '' });
     return (
         <Card>
-            <Row gap={4} style={styles.wrap}>
+            <Stack gap={4} align="center">
                 <PlacementPicture placement={placement} />
-                <Column gap={1} style={styles.text(fontScale)}>
+                <Column gap={1} fill={!isLargeText}>
                     <Text variant="strong">{t(`placements.${placement}.title`)}</Text>
                     <Text variant="detail" color="muted">
                         {t(`placements.${placement}.message`)}
@@ -88,12 +90,7 @@ export function PlacementCard({
                         </Text>
                     )}
                 </Column>
-            </Row>
+            </Stack>
         </Card>
     );
 }
-
-const styles = StyleSheet.create({
-    wrap: { flexWrap: 'wrap', justifyContent: 'center' },
-    text: (fontScale: number) => ({ flexGrow: 1, flexShrink: 1, flexBasis: 140 * fontScale }),
-});

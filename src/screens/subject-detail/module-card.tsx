@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { computeChanges } from '@/analysis/history/change';
 import type { HistoryEntry } from '@/analysis/history/entry';
@@ -57,11 +58,12 @@ export function ModuleCard({ module, record: { subject, history } }: ModuleCardP
         >
             <Row gap={1.5}>
                 <Icon icon={MODULE_VIEWS[module.id].icon} size={18} color="muted" />
-                <Text variant="label" color="muted">
+                <Text variant="label" color="muted" style={styles.name}>
                     {name}
                 </Text>
+                {change && <ChangeIcon change={change} />}
             </Row>
-            <Column fill>
+            <Column>
                 {entry && entry.primaryValue !== null ? (
                     <Quantity
                         value={formatNumber(entry.primaryValue, module.primaryMetric)}
@@ -78,14 +80,18 @@ export function ModuleCard({ module, record: { subject, history } }: ModuleCardP
                     </Text>
                 )}
             </Column>
-            <Row spread style={{ marginTop: 4 }}>
+            <Row style={styles.footer}>
                 {entry ? (
                     <RiskBadge level={getBadgeLevel(entry)} />
                 ) : (
                     <Badge icon={Play} tone="accent" label={t('setup.start')} />
                 )}
-                {change && <ChangeIcon change={change} />}
             </Row>
         </Tile>
     );
 }
+
+const styles = StyleSheet.create((theme) => ({
+    name: { flexGrow: 1 },
+    footer: { marginTop: 'auto', paddingTop: theme.space(1) },
+}));
