@@ -19,16 +19,13 @@ jest.mock(
     'react-native-safe-area-context',
     () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('react-native-svg', () => ({
-    __esModule: true,
-    default: 'Svg',
-    ...Object.fromEntries(
-        ['Svg', 'G', 'Path', 'Circle', 'Ellipse', 'Line', 'Polygon', 'Polyline', 'Rect'].map(
-            (name) => [name, name],
-        ),
-    ),
-    Text: 'SvgText',
-}));
+// Each SVG element is a native view, so a host component of its name stands for it.
+jest.mock('react-native-svg', () => {
+    const shapes = ['Circle', 'Ellipse', 'Line', 'Path', 'Polygon', 'Polyline', 'Rect'];
+    const containers = ['Svg', 'G', 'Defs', 'ClipPath', 'LinearGradient', 'RadialGradient', 'Stop'];
+    const elements = Object.fromEntries([...shapes, ...containers].map((name) => [name, name]));
+    return { __esModule: true, default: 'Svg', Text: 'SvgText', ...elements };
+});
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottom-sheet'));
 
 // Nothing is laid out in jest, so FlashList gets a viewport that is tall enough for every row.
