@@ -7,7 +7,7 @@ import { buffer, text } from 'node:stream/consumers';
 import type { Network } from '@/services/types';
 
 /** A 3xx status redirects to `REDIRECT_PATH`. `hang` never answers; `drop` closes the connection. */
-export type Reply = { status: number; body?: string } | 'hang' | 'drop';
+type Reply = { status: number; body?: string } | 'hang' | 'drop';
 
 interface ReceivedPart {
     name: string;
@@ -17,7 +17,7 @@ interface ReceivedPart {
     bytes: Buffer;
 }
 
-export interface ReceivedRequest {
+interface ReceivedRequest {
     method: string;
     path: string;
     headers: IncomingHttpHeaders;

@@ -52,18 +52,28 @@ function countRecentFallsBySubject(database: Database, now: Date): Map<string, F
 /** Every subject, in no particular order. The falls rule depends on `now`, so it is applied here. */
 export function listSubjects(database: Database, now = new Date()): SubjectListItem[] {
     const fallCounts = countRecentFallsBySubject(database, now);
-    const { id, code, codeKey, createdAt } = subjects;
-    const { lastAssessedAt, testLevel } = subjectSummaries;
-    return database
-        .select({ id, code, codeKey, createdAt, lastAssessedAt, testLevel })
+    // Raw values, because Drizzle's mapping of rows to objects takes a third of the time.
+    const rows = database
+        .select({
+            id: subjects.id,
+            code: subjects.code,
+            codeKey: subjects.codeKey,
+            createdAt: subjects.createdAt,
+            lastAssessedAt: subjectSummaries.lastAssessedAt,
+            testLevel: subjectSummaries.testLevel,
+        })
         .from(subjects)
         .leftJoin(subjectSummaries, eq(subjectSummaries.subjectId, subjects.id))
-        .all()
-        .map(({ testLevel: level, ...subject }) => ({
-            ...subject,
-            overallLevel: applyFallsRule(
-                level ?? 'notTested',
-                fallCounts.get(subject.id) ?? { fallCount: 0, injuriousCount: 0 },
-            ),
-        }));
+        .values() as [string, string, string, string, string | null, OverallLevel | null][];
+    return rows.map(([id, code, codeKey, createdAt, lastAssessedAt, testLevel]) => ({
+        id,
+        code,
+        codeKey,
+        createdAt,
+        lastAssessedAt,
+        overallLevel: applyFallsRule(
+            testLevel ?? 'notTested',
+            fallCounts.get(id) ?? { fallCount: 0, injuriousCount: 0 },
+        ),
+    }));
 }

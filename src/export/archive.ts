@@ -15,7 +15,7 @@ type ArchiveServices = Pick<AppServices, 'database' | 'documents' | 'cache'>;
 /** `sizeBytes` is null when the file is missing. */
 export type SizedFile = AssessmentFile & { sizeBytes: number | null };
 
-export interface ArchiveOptions extends SliceOptions {
+interface ArchiveOptions extends SliceOptions {
     /** Deflating takes several times longer than storing, and pays only where size is limited. */
     isCompressed: boolean;
 }

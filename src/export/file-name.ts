@@ -4,7 +4,7 @@ export const MAX_FILE_NAME_LENGTH = 60;
 export const INVALID_FILE_NAME_CHARACTER = /[^A-Za-z0-9_-]/u;
 
 /** Reduces any subject code to characters that a file name may hold. */
-export function sanitizeCode(subjectCode: string): string {
+function sanitizeCode(subjectCode: string): string {
     const parts = subjectCode
         .normalize('NFKD')
         .replace(/[\u0300-\u036f]/g, '')

@@ -6,7 +6,7 @@ import type { Subject } from '@/crud/subjects';
 import { formatRows } from './csv/format';
 import type { Cell } from './csv/format';
 
-export interface SummaryRow {
+interface SummaryRow {
     subject: Subject;
     assessment: Assessment;
     /** Path of the CSV inside the ZIP; null when the file is missing. */

@@ -13,7 +13,7 @@ import type { FileStore } from '@/services/types';
 import { writeFileAtomically } from './atomic-write';
 
 /** What the path of a draft file tells. */
-export interface DraftInfo {
+interface DraftInfo {
     /** Becomes the id of the assessment. */
     id: string;
     subjectId: string;

@@ -34,7 +34,7 @@ export function readAllFiles(store: FakeFileStore): Promise<[string, FileBytes][
 }
 
 /** A new process on a copy of what `services` has on disk. An open transaction is rolled back. */
-export async function copyServices(services: FakeServices): Promise<FakeServices> {
+async function copyServices(services: FakeServices): Promise<FakeServices> {
     const copy = await createFakeServices({
         sqlite: await openFakeSqlite(services.sqlite.exportBytes()),
         documents: new FakeFileStore(await readAllFiles(services.documents)),

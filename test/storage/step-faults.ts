@@ -2,7 +2,7 @@ import { restartStorage } from './app-storage';
 import type { TestStorage } from './app-storage';
 
 /** `failure`: one step throws. `death`: that step and all later ones do. `shortWrite`: no error. */
-export type StepFault = 'failure' | 'death' | 'shortWrite';
+type StepFault = 'failure' | 'death' | 'shortWrite';
 
 /** A step is one change to the disk: an SQL statement other than a query, or a file operation. */
 function injectStepFault(services: TestStorage, fault: StepFault, faultIndex: number) {

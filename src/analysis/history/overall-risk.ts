@@ -11,7 +11,7 @@ import type { HistoryEntry } from './entry';
 export const OVERALL_LEVELS = ['notTested', 'low', 'incomplete', 'moderate', 'high'] as const;
 export type OverallLevel = (typeof OVERALL_LEVELS)[number];
 
-export type RatedEntry = HistoryEntry & { riskLevel: RiskLevel };
+type RatedEntry = HistoryEntry & { riskLevel: RiskLevel };
 
 export interface FallEvent {
     date: string;

@@ -8,7 +8,7 @@ export interface Endpoint {
     token: string | null;
 }
 
-export type EndpointProblem = 'tooLong' | 'malformed' | 'credentials' | 'insecure';
+type EndpointProblem = 'tooLong' | 'malformed' | 'credentials' | 'insecure';
 
 type EndpointStores = Pick<Services, 'keyValueStore' | 'secretStore'>;
 

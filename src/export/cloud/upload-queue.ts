@@ -12,7 +12,7 @@ import { readEndpoint } from './endpoint';
 import type { Endpoint } from './endpoint';
 import { postForm } from './post-form';
 
-export interface QueueRunOptions {
+interface QueueRunOptions {
     /** Checked before each file. */
     isPaused?: () => boolean;
     onAttempt?: (attempt: UploadAttempt) => void;

@@ -22,6 +22,7 @@ test.each([
     ['blank lines', `\n${TEXT.replaceAll('\n', '\n\n , ,,\n')}`],
     ['a title', `Visit 2, left\n${TEXT}`],
     ['semicolons and decimal commas', TEXT.replaceAll(',', ';').replace(/(\d)\./g, '$1,')],
+    ['tabs in all but the summary rows', TEXT.replace(/(?<!#.*),/g, '\t')],
     ['quotes', TEXT.replace(/[^,\n]+/g, '"$&"')],
     ['a padded summary row', TEXT.replace('7.5', '7.5,,')],
     ['a decimal comma in a summary row', TEXT.replace('7.5', '7,5')],

@@ -59,15 +59,20 @@ class TableReader {
     private readRow(cells: string[], lineNumber: number): void {
         const firstCell = cells[0].trim();
         if (firstCell.startsWith(SUMMARY_PREFIX)) {
-            // Joining keeps an unquoted decimal comma, as in `#params.distanceM,7,5`, from reading as 7.
-            const value = cells
-                .slice(1)
-                .filter((cell) => cell.trim() !== '')
-                .join(this.header.delimiter);
-            this.summary[firstCell.slice(SUMMARY_PREFIX.length).trim()] = value.trim();
+            this.readSummaryRow(cells);
         } else if (firstCell !== '' || cells.some((cell) => cell.trim() !== '')) {
             this.readNumbers(cells, lineNumber);
         }
+    }
+
+    /** Also reads `#params.distanceM,7,5`, and a row that kept its comma in a semicolon file. */
+    private readSummaryRow(cells: string[]): void {
+        const text = cells
+            .map((cell) => cell.trim())
+            .filter(Boolean)
+            .join(',');
+        const [metric, ...valueParts] = text.slice(SUMMARY_PREFIX.length).split(',');
+        this.summary[metric.trim()] = valueParts.join(',').trim();
     }
 
     private readNumbers(cells: string[], lineNumber: number): void {

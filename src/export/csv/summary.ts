@@ -11,7 +11,7 @@ import type { Cell, Summary } from './format';
 import { CsvError } from './header';
 import type { RecordingCsv } from './parse';
 
-export const CSV_FORMAT_VERSION = 1;
+const CSV_FORMAT_VERSION = 1;
 
 type SummaryText = RecordingCsv['summary'];
 
