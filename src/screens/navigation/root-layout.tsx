@@ -45,6 +45,11 @@ export function RootLayout() {
             >
                 <Stack.Screen name="(tabs)" />
                 <Stack.Screen name="recording" options={{ gestureEnabled: false }} />
+                {/* A swipe from anywhere on the screen would compete with the slider. */}
+                <Stack.Screen
+                    name="subjects/[subjectId]/questionnaire"
+                    options={{ fullScreenGestureEnabled: false }}
+                />
             </Stack>
         </BottomSheetModalProvider>
     );

@@ -6,6 +6,7 @@ import { useUnistyles } from 'react-native-unistyles';
 import { ABC_ANSWER_SCALE } from '@/analysis/modules/abc';
 import { RoundButton } from '@/components/buttons/round-button';
 import { Card } from '@/components/primitives/card';
+import { Quantity } from '@/components/primitives/quantity';
 import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { useServices } from '@/hooks/use-services';
@@ -19,7 +20,7 @@ interface ConfidenceInputProps {
 
 const { min, max, step } = ABC_ANSWER_SCALE;
 const MIDPOINT = (min + max) / 2;
-const BUTTON_DIAMETER = 60;
+const BUTTON_DIAMETER = 56;
 const THUMB_SIZE = 36;
 
 export function ConfidenceInput({ value, onChange }: ConfidenceInputProps) {
@@ -47,7 +48,7 @@ export function ConfidenceInput({ value, onChange }: ConfidenceInputProps) {
                     disabled={value === min}
                     onPress={() => changeBy(-step)}
                 />
-                <Column fill aria-live="polite">
+                <Column fill align="center" aria-live="polite">
                     {value === null ? (
                         <Text
                             variant="label"
@@ -58,10 +59,12 @@ export function ConfidenceInput({ value, onChange }: ConfidenceInputProps) {
                             {t('questionnaire.unanswered')}
                         </Text>
                     ) : (
-                        <Text key="value" variant="score" align="center" numberOfLines={1}>
-                            {value}
-                            <Text variant="heading">{t('units.percent')}</Text>
-                        </Text>
+                        <Quantity
+                            variant="score"
+                            color="text"
+                            value={String(value)}
+                            unit={t('units.percent')}
+                        />
                     )}
                 </Column>
                 <RoundButton

@@ -58,10 +58,9 @@ export function ModuleCard({ module, record: { subject, history } }: ModuleCardP
         >
             <Row gap={1.5}>
                 <Icon icon={MODULE_VIEWS[module.id].icon} size={18} color="muted" />
-                <Text variant="label" color="muted" style={styles.name}>
+                <Text variant="label" color="muted">
                     {name}
                 </Text>
-                {change && <ChangeIcon change={change} />}
             </Row>
             <Column>
                 {entry && entry.primaryValue !== null ? (
@@ -75,9 +74,14 @@ export function ModuleCard({ module, record: { subject, history } }: ModuleCardP
                     </Text>
                 )}
                 {entry && (
-                    <Text variant="detail" color="muted">
-                        {describeContext(entry)}
-                    </Text>
+                    <Row gap={1} align="flex-start">
+                        <Column fill>
+                            <Text variant="detail" color="muted">
+                                {describeContext(entry)}
+                            </Text>
+                        </Column>
+                        {change && <ChangeIcon change={change} />}
+                    </Row>
                 )}
             </Column>
             <Row style={styles.footer}>
@@ -92,6 +96,5 @@ export function ModuleCard({ module, record: { subject, history } }: ModuleCardP
 }
 
 const styles = StyleSheet.create((theme) => ({
-    name: { flexGrow: 1 },
     footer: { marginTop: 'auto', paddingTop: theme.space(1) },
 }));
