@@ -30,6 +30,7 @@ function createPlatformProject(platform) {
         // `index.test.ts` loads the other flows.
         testPathIgnorePatterns: ['/test/flows/(?!index\\.)'],
         roots: ['src', 'dev', 'test', 'scripts'].map((directory) => `<rootDir>/${directory}`),
+        moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
         modulePathIgnorePatterns: ['<rootDir>/dev/package.json'],
         transform: {
             [`/node_modules/(${ESBUILD_PACKAGES})/.*\\.m?[jt]sx?$`]: [
@@ -58,15 +59,14 @@ function createPlatformProject(platform) {
 function createNodeProject() {
     const iosProject = createPlatformProject('ios');
     const { roots, modulePathIgnorePatterns, transform, transformIgnorePatterns } = iosProject;
-    const { setupFilesAfterEnv, sandboxInjectedGlobals } = iosProject;
+    const { moduleNameMapper, setupFilesAfterEnv, sandboxInjectedGlobals } = iosProject;
     return {
         displayName: 'Node',
         testRegex: '\\.test\\.tsx?$',
         testPathIgnorePatterns: [iosProject.testRegex],
-        moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
         setupFiles: ['<rootDir>/test/setup/crypto.ts'],
         ...{ roots, modulePathIgnorePatterns, transform, transformIgnorePatterns },
-        ...{ setupFilesAfterEnv, sandboxInjectedGlobals },
+        ...{ moduleNameMapper, setupFilesAfterEnv, sandboxInjectedGlobals },
     };
 }
 

@@ -20,7 +20,7 @@ export type RecorderEnding =
     | { type: 'captured'; startedAt: string; capture: Capture }
     | { type: 'aborted'; reason: AbortReason };
 
-export interface RecorderListener {
+interface RecorderListener {
     onCountdown(remainingS: number): void;
     /** Called at the start and then on every tick. */
     onTick(elapsedS: number): void;

@@ -32,11 +32,11 @@ describe('the ABC questionnaire', () => {
 
     test('shows an earlier answer again on Back', async () => {
         await answerQuestions([30]);
-        expectNoText('30%');
+        expectNoText(/^30\s?%$/);
 
         await press('Back');
 
-        expectText('30%');
+        expectText(/^30\s?%$/);
     });
 
     test('counts 0% as an answer, and leaves skipped items out of the mean', async () => {

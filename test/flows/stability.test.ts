@@ -1,10 +1,20 @@
 import { screen } from '@testing-library/react-native';
 
+import { SLICE_BUDGET_MS } from '@/analysis/computation';
+
 import { generateStanding, generateTablePhone } from '../../dev/signals/standing';
 import { generateWalk } from '../../dev/signals/walking';
 import { advanceTime, launchApp, restartApp, services } from '../support/app';
 import { expectNoText, expectRisk, expectText } from '../support/assertions';
-import { answerDialog, choose, fillField, getControl, press, startTest } from '../support/operator';
+import {
+    answerDialog,
+    choose,
+    fillField,
+    getControl,
+    getDialog,
+    press,
+    startTest,
+} from '../support/operator';
 import { addResult, addSubject, listAssessments, openNewSubject } from '../support/records';
 
 async function recordStance() {
@@ -13,12 +23,21 @@ async function recordStance() {
     await advanceTime(10);
 }
 
-/** Once the draft is written, every step overruns its time budget and ends its slice. */
+/** From the write of the draft until the returned function is called, each step takes 10 ms. */
 function slowDownComputation() {
-    const clock = jest.spyOn(performance, 'now');
+    const schedule = setTimeout;
+    const spies = [];
     let timeMs = 0;
-    services.documents.onChange = () => clock.mockImplementation(() => (timeMs += 20));
-    return clock;
+    services.documents.onChange = () => {
+        services.documents.onChange = undefined;
+        spies.push(
+            jest.spyOn(performance, 'now').mockImplementation(() => (timeMs += SLICE_BUDGET_MS)),
+            jest
+                .spyOn(globalThis, 'setTimeout')
+                .mockImplementation((callback, delayMs) => schedule(callback, delayMs || 10)),
+        );
+    };
+    return () => spies.forEach((spy) => spy.mockRestore());
 }
 
 describe('postural stability', () => {
@@ -110,11 +129,12 @@ describe('dynamic stability', () => {
         await openNewSubject('setup/dynamic', samples);
         await startTest();
         await advanceTime(36);
-        const clock = slowDownComputation();
+        const restoreSpeed = slowDownComputation();
         await press('Stop');
 
         await press('Cancel');
-        clock.mockRestore();
+        restoreSpeed();
+        await advanceTime(1);
         expectText('This recording has not been saved yet.');
         expect(services.documents.listPaths()).toHaveLength(1);
         await press('Compute result');
@@ -172,6 +192,20 @@ describe('the balance sequence', () => {
         expectText('Trial 2 of 4');
         expectText(/Let the subject rest: 30 s/);
         expect(listAssessments()).toMatchObject([{ riskLevel: 'high', durationS: 4 }]);
+    });
+
+    test('asks nothing on Back while a trial is saving itself', async () => {
+        await openNewSubject('sequence', samples);
+        const restoreSpeed = slowDownComputation();
+        await runTrial();
+        expect(getControl('Cancel')).toBeEnabled();
+
+        await press('Close');
+        restoreSpeed();
+        await advanceTime(1);
+
+        expect(getDialog()).toBeNull();
+        expectText('Trial 2 of 4');
     });
 
     test('says why a trial failed', async () => {

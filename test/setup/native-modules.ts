@@ -26,7 +26,9 @@ jest.mock('react-native-svg', () => {
     const elements = Object.fromEntries([...shapes, ...containers].map((name) => [name, name]));
     return { __esModule: true, default: 'Svg', Text: 'SvgText', ...elements };
 });
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottom-sheet'));
+jest.mock('@gorhom/bottom-sheet', () =>
+    jest.requireActual<typeof import('./bottom-sheet')>('./bottom-sheet'),
+);
 
 // Nothing is laid out in jest, so FlashList gets a viewport that is tall enough for every row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
