@@ -28,7 +28,7 @@ export interface Drawing {
     shapes: Shape[];
 }
 
-export const LABEL_FONT_SIZE = 11;
+const LABEL_FONT_SIZE = 11;
 
 const generateLine = line().digits(1);
 

@@ -6,7 +6,7 @@ import { t } from '@/locale';
 import { traceEllipse, traceLine } from './shapes';
 import type { Drawing, Point, Shape } from './shapes';
 
-export interface StabilogramOptions {
+interface StabilogramOptions {
     /** Radius of the outer ring. Pass one value to draw several stabilograms on one scale. */
     radiusMps2?: number;
     /** Marks the newest point, for the live view. */

@@ -20,7 +20,7 @@ export interface Trend {
     norm: { value: number; label: string } | null;
 }
 
-export interface TrendDrawing extends Drawing {
+interface TrendDrawing extends Drawing {
     /** The position of each entry. */
     points: Point[];
 }

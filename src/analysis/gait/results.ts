@@ -10,7 +10,7 @@ export const OMISSION_REASONS = [
     'tooFewSteps',
     'tooFewStrides',
 ] as const;
-export type OmissionReason = (typeof OMISSION_REASONS)[number];
+type OmissionReason = (typeof OMISSION_REASONS)[number];
 
 /** The measures of both walking modules. */
 export const GAIT_METRICS: Metric[] = [

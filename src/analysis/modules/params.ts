@@ -4,7 +4,6 @@ export const SAMPLE_RATES_HZ = [50, 100] as const;
 export type SampleRateHz = (typeof SAMPLE_RATES_HZ)[number];
 
 export const WALKING_AIDS = ['none', 'cane', 'walker', 'other'] as const;
-export type WalkingAid = (typeof WALKING_AIDS)[number];
 
 export const walkingAidSchema = z.enum(WALKING_AIDS).default('none');
 

@@ -13,7 +13,7 @@ import { sensorParamsSchema, walkingAidSchema } from './params';
 import { prepareSignal } from '../signal/prepare';
 
 export const WALK_DISTANCE_RANGE_M = { min: 1, max: 50 };
-export const WALK_DURATION_RANGE_S = { min: 1, max: 120 };
+const WALK_DURATION_RANGE_S = { min: 1, max: 120 };
 export const PHONE_POSITIONS = ['waist', 'hand', 'operator'] as const;
 
 /** A faster walk is more probably an early press of Stop. */

@@ -19,7 +19,7 @@ export interface PreparedSignal {
     timeline: Timeline;
 }
 
-export type Preparation = { qualityFlags: QualityFlag[] } & (
+type Preparation = { qualityFlags: QualityFlag[] } & (
     { signal: PreparedSignal; failureReason: null } | { signal: null; failureReason: FailureReason }
 );
 

@@ -1,6 +1,6 @@
 import type { FailureReason, QualityFlag } from '../outcome';
 
-export interface SamplingQuality {
+interface SamplingQuality {
     measuredRateHz: number;
     gapCount: number;
     /** Share of the time that lies inside gaps, from 0 to 1. */
@@ -10,7 +10,7 @@ export interface SamplingQuality {
     qualityFlags: QualityFlag[];
 }
 
-export const MIN_SAMPLE_RATE_HZ = 25;
+const MIN_SAMPLE_RATE_HZ = 25;
 const MAX_GAP_FRACTION = 0.1;
 const MIN_RATE_RATIO = 0.8;
 

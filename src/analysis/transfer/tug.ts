@@ -6,7 +6,7 @@ import { findTurns } from './turns';
 export const TUG_PHASE_NAMES = ['standUp', 'walkOut', 'turn', 'walkBack', 'turnAndSit'] as const;
 export type TugPhaseName = (typeof TUG_PHASE_NAMES)[number];
 
-export interface TugPhase {
+interface TugPhase {
     name: TugPhaseName;
     startS: number;
     endS: number;

@@ -10,7 +10,7 @@ export interface NumberRange {
     max: number;
 }
 
-export interface NumberRule extends NumberRange {
+interface NumberRule extends NumberRange {
     /** Names the field in its error messages. */
     label: string;
     decimals: number;

@@ -24,16 +24,14 @@ export function Quantity({ value, unit, variant = 'value', color }: QuantityProp
     return (
         <Text variant={variant} color={color}>
             {value}
-            {unit !== '' && (
-                <Text
-                    variant={UNIT_VARIANTS[variant]}
-                    color={color ?? 'muted'}
-                    maxFontSizeMultiplier={maxScale}
-                    style={{ lineHeight }}
-                >
-                    {` ${unit}`}
-                </Text>
-            )}
+            <Text
+                variant={UNIT_VARIANTS[variant]}
+                color={color ?? 'muted'}
+                maxFontSizeMultiplier={maxScale}
+                style={{ lineHeight }}
+            >
+                {unit && ` ${unit}`}
+            </Text>
         </Text>
     );
 }

@@ -3,7 +3,6 @@ export const common = {
     cancel: 'Cancel',
     close: 'Close',
     decrease: 'Decrease',
-    delete: 'Delete',
     discard: 'Discard',
     done: 'Done',
     goToSubjects: 'Go to subjects',
