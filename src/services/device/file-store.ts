@@ -24,7 +24,15 @@ export function createFileStore(root: Directory): FileStore {
         openWriter(path) {
             // A handle throws on a full disk, where `write` with `append` crashes iOS.
             const handle = createEmptyFile(path).open(FileMode.WriteOnly);
-            return { write: (bytes) => handle.writeBytes(bytes), close: () => handle.close() };
+            return {
+                write(bytes) {
+                    // An empty Hermes buffer has a null pointer, which Expo force-unwraps on iOS.
+                    if (bytes.length > 0) {
+                        handle.writeBytes(bytes);
+                    }
+                },
+                close: () => handle.close(),
+            };
         },
         async move(sourcePath, targetPath) {
             const target = getFile(targetPath);

@@ -34,6 +34,16 @@ describe('printToFile', () => {
         jest.mocked(printToFileAsync).mockResolvedValue({ uri, numberOfPages: 1 });
     });
 
+    test('sets the page margins for iOS and the text zoom for Android', async () => {
+        await sharing.printToFile('<p>Report</p>', 'reports/S-003.pdf');
+
+        expect(printToFileAsync).toHaveBeenCalledWith({
+            html: '<p>Report</p>',
+            margins: { top: 34, right: 34, bottom: 34, left: 34 },
+            textZoom: 100,
+        });
+    });
+
     test('moves the PDF out of the print directory', async () => {
         await sharing.printToFile('<p>Report</p>', 'reports/S-001.pdf');
 

@@ -7,6 +7,21 @@ import { Platform } from 'react-native';
 import type { SharedFile, Sharing } from '../types';
 import { createParentDirectory } from './file-store';
 
+/** 12 mm, as the report's `@page` rule. */
+const PAGE_MARGIN_PT = 34;
+
+const PRINT_OPTIONS = {
+    // iOS only. Its default is 0, and expo-print applies `@page` margins only on Android.
+    margins: {
+        top: PAGE_MARGIN_PT,
+        right: PAGE_MARGIN_PT,
+        bottom: PAGE_MARGIN_PT,
+        left: PAGE_MARGIN_PT,
+    },
+    // Android only. Without it, the WebView scales the text by the system's font size.
+    textZoom: 100,
+};
+
 /** Resolves with null when the operator closes Android's directory picker. */
 async function pickDirectory(): Promise<Directory | null> {
     try {
@@ -56,7 +71,8 @@ export function createSharing(cacheRoot: Directory): Sharing {
             await setStringAsync(text);
         },
         async printToFile(html, cachePath) {
-            const printedFile = new File((await printToFileAsync({ html })).uri);
+            const { uri } = await printToFileAsync({ html, ...PRINT_OPTIONS });
+            const printedFile = new File(uri);
             try {
                 const target = new File(cacheRoot, cachePath);
                 createParentDirectory(target);
