@@ -67,14 +67,18 @@ export function listExportRecords(database: Database): ExportListItem[] {
             ...{ id, subjectId, content, destination, status, error, createdAt },
             subjectCode: subjects.code,
             fileCount: sql<number>`json_array_length(${exportRecords.assessmentIds})`,
-            uploadedCount: sql<number>`(
+            undeliveredCount: sql<number>`(
                 select count(*) from ${uploads} indexed by uploads_export
-                where ${uploads.exportId} = ${id} and ${uploads.status} = 'done'
+                where ${uploads.exportId} = ${id} and ${uploads.status} <> 'done'
             )`,
         })
         .from(exportRecords)
         .leftJoin(subjects, eq(subjects.id, subjectId))
         .orderBy(desc(sql`${exportRecords}.rowid`))
         .all()
-        .map((row) => ({ ...row, error: exportErrorSchema.nullable().parse(row.error) }));
+        .map(({ undeliveredCount, ...row }) => ({
+            ...row,
+            uploadedCount: row.fileCount - undeliveredCount,
+            error: exportErrorSchema.nullable().parse(row.error),
+        }));
 }

@@ -1,9 +1,9 @@
-import { and, count, eq, inArray, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { assessments, uploads } from '@/db/schema';
 
-import { insertExportRecord, updateExportRecord } from './export-records';
+import { getExportedAssessmentIds, insertExportRecord, updateExportRecord } from './export-records';
 import type { ExportError, ExportStatus } from './export-records';
 
 export interface PendingUpload {
@@ -19,22 +19,26 @@ export interface UploadAttempt {
     error: ExportError | null;
 }
 
-/** An export takes the first of these statuses that any of its files has. */
-const STATUS_PRECEDENCE: ExportStatus[] = ['pending', 'failed', 'cancelled', 'done'];
+/** An export takes the first of these statuses that any of its files has, and otherwise is done. */
+const STATUS_PRECEDENCE: ExportStatus[] = ['pending', 'failed', 'cancelled'];
 
-/** Derives a cloud export's status and files from its upload rows. */
-export function refreshCloudExport(database: Database, exportId: string): void {
+const isUndelivered = ne(uploads.status, 'done');
+
+/**
+ * Derives a cloud export's status from its upload rows. A delivered file's row goes with its
+ * assessment but its id stays in the record, so the log still shows that it was sent.
+ */
+function refreshCloudExport(database: Database, exportId: string): void {
     const rows = database
-        .select({ assessmentId: uploads.assessmentId, status: uploads.status })
+        .select({ status: uploads.status })
         .from(uploads)
         .where(eq(uploads.exportId, exportId))
         .all();
     const status =
         STATUS_PRECEDENCE.find((candidate) => rows.some((row) => row.status === candidate)) ??
-        'cancelled';
+        (getExportedAssessmentIds(database, exportId).length > 0 ? 'done' : 'cancelled');
     updateExportRecord(database, exportId, {
         status,
-        assessmentIds: rows.map((row) => row.assessmentId),
         ...((status === 'done' || status === 'cancelled') && { error: null }),
     });
 }
@@ -132,7 +136,6 @@ export function setUndeliveredStatus(
     exportId: string,
     status: 'pending' | 'cancelled',
 ): void {
-    const isUndelivered = inArray(uploads.status, ['pending', 'failed', 'cancelled']);
     database.transaction((transaction) => {
         transaction
             .update(uploads)
@@ -144,11 +147,28 @@ export function setUndeliveredStatus(
     });
 }
 
-export function listCloudExportIds(database: Database, assessmentId: string): string[] {
-    return database
-        .selectDistinct({ exportId: uploads.exportId })
+export function isAwaitingUpload(database: Database, assessmentId: string): boolean {
+    const condition = and(
+        eq(uploads.assessmentId, assessmentId),
+        inArray(uploads.status, ['pending', 'failed']),
+    );
+    return database.select({ id: uploads.id }).from(uploads).where(condition).get() !== undefined;
+}
+
+/** Takes a file out of every export that has not delivered it. Call inside a transaction. */
+export function removeUndeliveredUploads(transaction: Database, assessmentId: string): void {
+    const condition = and(eq(uploads.assessmentId, assessmentId), isUndelivered);
+    const rows = transaction
+        .select({ exportId: uploads.exportId })
         .from(uploads)
-        .where(eq(uploads.assessmentId, assessmentId))
-        .all()
-        .map(({ exportId }) => exportId);
+        .where(condition)
+        .all();
+    transaction.delete(uploads).where(condition).run();
+    for (const { exportId } of rows) {
+        const assessmentIds = getExportedAssessmentIds(transaction, exportId).filter(
+            (id) => id !== assessmentId,
+        );
+        updateExportRecord(transaction, exportId, { assessmentIds });
+        refreshCloudExport(transaction, exportId);
+    }
 }

@@ -2,7 +2,7 @@ import { deleteAssessmentRow, listAssessmentFiles } from '@/crud/assessments';
 import type { Assessment } from '@/crud/assessments';
 import { insertPendingDeletion } from '@/crud/pending-file-deletions';
 import { deleteSubjectRow } from '@/crud/subjects';
-import { listCloudExportIds, refreshCloudExport } from '@/crud/uploads';
+import { removeUndeliveredUploads } from '@/crud/uploads';
 import type { AppServices, Database } from '@/db/database';
 
 import { getSubjectDraftDirectory } from './drafts';
@@ -23,9 +23,8 @@ async function deleteWithFiles(
 
 export function deleteAssessment(services: AppServices, assessment: Assessment): Promise<void> {
     return deleteWithFiles(services, [assessment.filePath], (transaction) => {
-        const exportIds = listCloudExportIds(transaction, assessment.id);
+        removeUndeliveredUploads(transaction, assessment.id);
         deleteAssessmentRow(transaction, assessment);
-        exportIds.forEach((exportId) => refreshCloudExport(transaction, exportId));
     });
 }
 

@@ -183,6 +183,19 @@ test('deleting an assessment removes its queued upload', async () => {
     expect(getLatestExport(services)).toMatchObject({ status: 'done', fileCount: 1 });
 });
 
+test('deleting an uploaded assessment leaves its export on record as done', async () => {
+    const { services, assessments } = await createQueue(handler, 1);
+    await runUploadQueue(services);
+
+    await deleteAssessment(services, assessments[0]);
+
+    expect(getLatestExport(services)).toMatchObject({
+        status: 'done',
+        fileCount: 1,
+        uploadedCount: 1,
+    });
+});
+
 test('deleting a subject while the queue runs sends none of its files', async () => {
     const { services, subjectId } = await createQueue(handler, 2);
     services.network.isConnected = async () => {
