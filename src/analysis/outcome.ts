@@ -17,6 +17,7 @@ export const QUALITY_FLAGS = [
     'gaps',
     'largeMovement',
     'singleWindow',
+    'movementsMissing',
     'adaptedWording',
 ] as const;
 

@@ -26,6 +26,7 @@ interface TrendDrawing extends Drawing {
 }
 
 const DAY_MS = 86_400_000;
+const MIN_TICKED_SPAN_MS = 10 * 60_000;
 const POINT_INSET = 14;
 const LABEL_HALF_WIDTH = 30;
 const MIN_LABELLED_BAND_HEIGHT = 16;
@@ -140,9 +141,10 @@ export function drawTrendChart(trend: Trend, width: number, height: number): Tre
         ? [[xRange[1] - LABEL_HALF_WIDTH, y(trend.norm.value)]]
         : [];
 
-    const tickFormat = startMs === endMs ? 'D MMM YYYY' : getTickFormat(endMs - startMs);
+    const isSingleVisit = endMs - startMs < MIN_TICKED_SPAN_MS;
+    const tickFormat = isSingleVisit ? 'D MMM YYYY' : getTickFormat(endMs - startMs);
     const maxTickCount = Math.floor(width / 70);
-    const ticks = startMs === endMs ? [new Date(startMs)] : x.ticks(maxTickCount);
+    const ticks = isSingleVisit ? [new Date((startMs + endMs) / 2)] : x.ticks(maxTickCount);
     const tickStep = Math.ceil(ticks.length / maxTickCount);
     const xLabels = ticks
         .filter((_, index) => index % tickStep === 0)

@@ -14,6 +14,8 @@ const settingsSchema = z.object({
     /** Derived from the `uploads` table. */
     hasPendingUploads: z.boolean().catch(false),
     subjectOrder: z.enum(SUBJECT_ORDERS).catch('lastAssessed'),
+    /** The balance sequence that was last closed with its summary, and so is not continued. */
+    finishedSequenceId: z.string().catch(''),
     /** The parameters of the latest test of each module, by module id. */
     lastParams: z.record(z.string(), z.unknown()).catch({}),
 });

@@ -25,3 +25,7 @@ export async function askConfirmation(
     });
     return choice === 'confirm';
 }
+
+export function confirmDiscardChanges(dialogs: Dialogs): Promise<boolean> {
+    return askConfirmation(dialogs, t('common.discardChanges', { returnObjects: true }));
+}

@@ -12,3 +12,12 @@ export function goBack(): void {
         router.replace('/');
     }
 }
+
+/** The path of a subject, or of a page under it such as `('falls', fallId)`. */
+export function getSubjectPath(subjectId: string, ...segments: string[]): string {
+    return ['/subjects', subjectId, ...segments].join('/');
+}
+
+export function getResultPath(assessmentId: string): string {
+    return `/results/${assessmentId}`;
+}

@@ -2,22 +2,20 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
-import { t } from '@/locale';
-
-import { askConfirmation } from './ask-confirmation';
+import { confirmDiscardChanges } from './ask-confirmation';
 import { useServices } from './use-services';
 
 /**
  * Asks `confirmLeave` before the screen is left by button, gesture or Android back. Returns a
- * function that lifts the guard, for navigation that follows a save or a delete.
+ * function that disables the guard, for navigation that follows a save or a delete.
  */
 export function useLeaveGuard(isActive: boolean, confirmLeave: () => Promise<boolean>) {
     const navigation = useNavigation();
-    const isLiftedRef = useRef(false);
+    const isDisabledRef = useRef(false);
     const isAskingRef = useRef(false);
 
     usePreventRemove(isActive, async ({ data }) => {
-        if (isLiftedRef.current) {
+        if (isDisabledRef.current) {
             navigation.dispatch(data.action);
         } else if (!isAskingRef.current) {
             isAskingRef.current = true;
@@ -29,15 +27,13 @@ export function useLeaveGuard(isActive: boolean, confirmLeave: () => Promise<boo
         }
     });
 
-    return function liftGuard() {
-        isLiftedRef.current = true;
+    return function disableGuard() {
+        isDisabledRef.current = true;
     };
 }
 
 /** The leave guard of a form: typed text is not lost without a question. */
 export function useUnsavedChangesGuard(isDirty: boolean) {
     const { dialogs } = useServices();
-    return useLeaveGuard(isDirty, () =>
-        askConfirmation(dialogs, t('common.discardChanges', { returnObjects: true })),
-    );
+    return useLeaveGuard(isDirty, () => confirmDiscardChanges(dialogs));
 }

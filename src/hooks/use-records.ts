@@ -1,6 +1,7 @@
 import { findAssessment } from '@/crud/assessments';
 import { listExportRecords } from '@/crud/export-records';
 import { findSubjectRecord } from '@/crud/subject-record';
+import { isAwaitingUpload } from '@/crud/uploads';
 import { listUnsavedDrafts } from '@/recording/drafts';
 
 import { useStoredQuery } from './use-stored-query';
@@ -16,7 +17,14 @@ export function useAssessment(assessmentId: string) {
     return useStoredQuery(['assessment', assessmentId], ({ database }) => {
         const assessment = findAssessment(database, assessmentId);
         const record = assessment && findSubjectRecord(database, assessment.subjectId);
-        return assessment && record && { assessment, record };
+        return (
+            assessment &&
+            record && {
+                assessment,
+                record,
+                hasUnsentUpload: isAwaitingUpload(database, assessmentId),
+            }
+        );
     });
 }
 

@@ -13,7 +13,7 @@ import type { FallEvent } from '@/analysis/history/overall-risk';
 import { getModule } from '@/analysis/modules';
 
 import { t } from '.';
-import { describeOutcome } from './describe-result';
+import { describeOutcome, describeSeries } from './describe-result';
 import { appendUnit, capitalizeText, formatDate, formatNumber, getUnit, joinParts } from './format';
 
 type DateFormatter = (time: string) => string;
@@ -79,7 +79,11 @@ export function describeOverallRisk(
     const reasons: RiskReason[] = findCurrentEntries(history)
         .filter((entry) => entry.riskLevel === level || level === 'incomplete')
         .map((entry) => ({
-            finding: joinParts(t(`modules.${entry.moduleId}.name`), describeOutcome(entry)),
+            finding: joinParts(
+                t(`modules.${entry.moduleId}.name`),
+                describeOutcome(entry),
+                getModule(entry.moduleId).getVariant && describeSeries(entry),
+            ),
             date: joinParts(
                 formatDay(entry.startedAt),
                 isOutdated(entry, now) && t('overall.outdated'),

@@ -7,7 +7,7 @@ import type { FailureReason } from '@/analysis/outcome';
 import type { RiskThresholds } from '@/analysis/risk';
 
 import { t } from '.';
-import { formatMetric, formatSeconds } from './format';
+import { appendUnit, formatMetric, formatSeconds, joinParts } from './format';
 
 export type BadgeLevel = OverallLevel | 'failed';
 
@@ -34,6 +34,13 @@ export function describeParams(params: ModuleParams, keys = Object.keys(params))
         })
         .filter(Boolean)
         .join(', ');
+}
+
+/** The parameters of a finished test, with its real length where the operator chose one. */
+export function describeConditions({ params, durationS }: HistoryEntry): string {
+    const length =
+        params.durationS !== undefined && appendUnit(Math.round(durationS), t('units.s'));
+    return joinParts(describeParams(params), length);
 }
 
 /** The conditions that separate one series of comparable results from another. */

@@ -8,6 +8,7 @@ import type { AppServices } from '@/db/database';
 import { formatCaptureRows, formatSummary } from '@/export/csv/format';
 import { parseRecordingCsv } from '@/export/csv/parse';
 import { readCapture, summarizeCapture } from '@/export/csv/summary';
+import { createId } from '@/services/ids';
 import type { FileStore } from '@/services/types';
 
 import { writeFileAtomically } from './atomic-write';
@@ -73,6 +74,18 @@ export async function writeDraft(documents: FileStore, draft: Draft): Promise<vo
     const rows = await runInSlices(formatCaptureRows(capture));
     const summary = { ...summarizeCapture(getModule(moduleId), capture), sequenceId };
     await writeFileAtomically(documents, getDraftPath(draft), rows + formatSummary(summary));
+}
+
+/** Stores a changed draft under a new id before removing the old one, so neither can be lost. */
+export async function replaceDraft(
+    documents: FileStore,
+    draft: Draft,
+    capture: Capture,
+): Promise<Draft> {
+    const replacement = { ...draft, capture, id: createId() };
+    await writeDraft(documents, replacement);
+    await removeDraft(documents, draft);
+    return replacement;
 }
 
 export async function readDraft(documents: FileStore, info: DraftInfo): Promise<Draft> {

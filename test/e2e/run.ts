@@ -127,6 +127,19 @@ testApp('a tap on the trend chart opens the nearest result', async (app) => {
     await app.waitForText('Risk score out of 100');
 });
 
+testApp('deleting a result that was opened from Progress updates the trend', async (app) => {
+    await app.pressInDevPanel('Load demo subjects');
+    await app.press(/^S-001/);
+    await app.press(/^Progress/);
+    await app.press(/^Walking · 0\.86/);
+
+    await app.press('Delete result');
+    await app.press('Delete');
+
+    await app.find(/over 5 results/, 'img').waitFor();
+    await app.press('Back');
+});
+
 testApp('the study export has one summary row per recording', async (app) => {
     await app.pressInDevPanel('Load demo subjects');
     await app.press('Exports', 'tab');

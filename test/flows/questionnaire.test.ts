@@ -39,6 +39,16 @@ describe('the ABC questionnaire', () => {
         expectText(/^30\s?%$/);
     });
 
+    test('offers Clear in place of Skip once an item is answered', async () => {
+        await press('Increase');
+        expectNoText('Skip');
+
+        await press('Clear');
+
+        expect(getControl('Next')).toBeDisabled();
+        expectText('Question 1 of 16');
+    });
+
     test('counts 0% as an answer, and leaves skipped items out of the mean', async () => {
         await answerQuestions([0, ...Array(11).fill(60), ...Array(4).fill(null)]);
 

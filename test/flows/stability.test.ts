@@ -208,12 +208,38 @@ describe('the balance sequence', () => {
         expectText('Trial 2 of 4');
     });
 
-    test('says why a trial failed', async () => {
+    test('says why a trial failed, and stays on it', async () => {
         await openNewSubject('sequence');
 
         await runTrial();
 
-        expectText(/^The phone lay flat or did not move/);
+        expectText(/^Eyes open, firm ground: The phone lay flat or did not move/);
+        expectText('Trial 1 of 4');
+    });
+
+    test('starts anew once a sequence with skipped trials has been closed', async () => {
+        await openNewSubject('sequence', samples);
+        await runTrial();
+        for (let skipCount = 0; skipCount < 3; skipCount++) {
+            await press('Skip');
+        }
+        await press('Show summary');
+
+        await restartApp();
+        await press('S-001');
+        await press('Balance sequence');
+
+        expectText('Trial 1 of 4');
+    });
+
+    test('keeps a valid trial in the summary when its repeat fails', async () => {
+        const subjectId = addSubject();
+        await addResult(subjectId, { moduleId: 'postural', samples, sequenceId }, 2);
+        await addResult(subjectId, { moduleId: 'postural', sequenceId }, 1);
+
+        await launchApp(`/subjects/${subjectId}/sequences/${sequenceId}`);
+
+        expectText('1.0×');
     });
 
     test('repeats a recorded trial, and keeps both attempts', async () => {

@@ -11,6 +11,7 @@ export {
 interface ModalProps {
     ref: Ref<{ present(): void; dismiss(): void }>;
     enablePanDownToClose?: boolean;
+    onChange?: (index: number) => void;
     onDismiss?: () => void;
     children: ReactNode;
 }
@@ -30,21 +31,26 @@ export function BottomSheetModalProvider({ children }: { children: ReactNode }) 
     );
 }
 
-export function BottomSheetModal({ ref, enablePanDownToClose, onDismiss, children }: ModalProps) {
+export function BottomSheetModal(props: ModalProps) {
+    const { ref, enablePanDownToClose, onChange, onDismiss, children } = props;
     const setSheet = use(PortalContext);
     const [isPresented, setIsPresented] = useState(false);
     const dismiss = () => {
         setIsPresented(false);
         onDismiss?.();
     };
-    useImperativeHandle(ref, () => ({ present: () => setIsPresented(true), dismiss }));
+    const present = () => {
+        setIsPresented(true);
+        onChange?.(0);
+    };
+    useImperativeHandle(ref, () => ({ present, dismiss }));
 
     useEffect(() => {
         if (!isPresented) {
             return;
         }
         setSheet(
-            <View aria-modal testID="sheet" onTouchMove={() => enablePanDownToClose && dismiss()}>
+            <View testID="sheet" onTouchMove={() => enablePanDownToClose && dismiss()}>
                 {children}
             </View>,
         );

@@ -42,6 +42,7 @@ const detectChairStand: EventDetector<ChairStandResults> = (motion, startS) => {
     return {
         stands,
         lastDescent: stands.at(CHAIR_STAND_RISE_COUNT - 1)?.descent ?? null,
+        hasMissingMovement: stands.length < CHAIR_STAND_RISE_COUNT,
         details: { riseCount: stands.length, repetitionDurationsS },
     };
 };

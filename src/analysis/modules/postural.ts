@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { runToCompletion } from '../computation';
 import { defineModule } from '../module';
+import type { Metric } from '../module';
 import { roundToDecimals } from '../risk';
 import type { RiskThresholds } from '../risk';
 import type { SampleTable } from '../samples';
@@ -14,6 +15,9 @@ import { computeSway } from '../sway/sway';
 import type { Sway } from '../sway/sway';
 
 export const POSTURAL_DURATION_RANGE_S = { min: 10, max: 120 };
+
+export const SWAY_AREA_METRIC: Metric = { key: 'swayAreaM2ps4', unit: 'm2ps4', decimals: 3 };
+export const PATH_LENGTH_METRIC: Metric = { key: 'pathLengthMps2', unit: 'mps2', decimals: 1 };
 
 /** Half the shortest test: less signal than this says nothing about sway. */
 const MIN_SIGNAL_DURATION_S = POSTURAL_DURATION_RANGE_S.min / 2;
@@ -68,8 +72,8 @@ export const posturalModule = defineModule({
     resultsSchema,
     primaryMetric: { key: 'swayVelocityMps3', unit: 'mps3', decimals: 2 },
     secondaryMetrics: [
-        { key: 'swayAreaM2ps4', unit: 'm2ps4', decimals: 3 },
-        { key: 'pathLengthMps2', unit: 'mps2', decimals: 1 },
+        SWAY_AREA_METRIC,
+        PATH_LENGTH_METRIC,
         { key: 'anteroposteriorRmsMps2', unit: 'mps2', decimals: 3 },
         { key: 'mediolateralRmsMps2', unit: 'mps2', decimals: 3 },
     ],

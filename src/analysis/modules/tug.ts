@@ -41,6 +41,9 @@ const detectTug: EventDetector<TugResults> = (motion, startS) => {
     return {
         stands,
         lastDescent,
+        hasMissingMovement: motion.turnRateRadps
+            ? !phases.some(({ name }) => name === 'walkBack')
+            : stands.length === 0,
         details: {
             ...(phases.length > 0 && { phases }),
             ...(peakTurnVelocityDegps !== undefined && { peakTurnVelocityDegps }),

@@ -52,6 +52,8 @@ export interface TransferEvents<Details> {
     stands: Stand[];
     /** The descent that ends the test; null until it has happened. */
     lastDescent: Descent | null;
+    /** Whether the phone missed a movement that it could have seen before the last descent. */
+    hasMissingMovement: boolean;
     /** The results that only this test has. */
     details: Details;
     /** Why the end cannot be found, whatever the subject does. */
@@ -63,9 +65,10 @@ export type EventDetector<Details> = (
     startS: number,
 ) => TransferEvents<Details>;
 
-type Detection<Details> = Omit<TransferEvents<Details>, 'details'> & {
+type Detection<Details> = Omit<TransferEvents<Details>, 'details' | 'hasMissingMovement'> & {
     /** Undefined when the samples are unusable. */
     details?: Details;
+    hasMissingMovement?: boolean;
     qualityFlags: QualityFlag[];
 };
 
@@ -133,12 +136,8 @@ export function* analyzeTransferTest<Details extends object>(
     detector: EventDetector<Details>,
     { samples, params, startS, endS, endReason }: Capture<{ sampleRateHz?: number }>,
 ): Computation<AnalysisOutcome<TransferResults>> {
-    const { stands, lastDescent, details, failureReason, qualityFlags } = yield* detectEvents(
-        detector,
-        samples,
-        startS,
-        params.sampleRateHz,
-    );
+    const { stands, lastDescent, details, failureReason, hasMissingMovement, qualityFlags } =
+        yield* detectEvents(detector, samples, startS, params.sampleRateHz);
     const results = {
         ...(details &&
             stands.length > 0 && {
@@ -162,6 +161,9 @@ export function* analyzeTransferTest<Details extends object>(
     const durationS = roundToDecimals(testEndS - startS, 5);
     if (!(durationS >= MIN_DURATION_S)) {
         return { status: 'invalid', failureReason: 'durationTooShort' };
+    }
+    if (hasMissingMovement && timedBy === 'operator') {
+        qualityFlags.push('movementsMissing');
     }
     return { status: 'valid', results: { ...results, durationS, timedBy }, qualityFlags };
 }

@@ -23,12 +23,12 @@ export const TONES = {
     high: { background: 'highTint', content: 'high' },
 } satisfies Record<string, { background: ColorName; content: ColorName }>;
 
-export interface BadgeLook {
+export interface BadgeStyle {
     icon: LucideIcon;
     tone: keyof typeof TONES;
 }
 
-export function Badge({ icon, tone, label }: BadgeLook & { label: string }) {
+export function Badge({ icon, tone, label }: BadgeStyle & { label: string }) {
     const { background, content } = TONES[tone];
     return (
         <Row gap={1} style={styles.badge(background)}>
@@ -40,7 +40,7 @@ export function Badge({ icon, tone, label }: BadgeLook & { label: string }) {
     );
 }
 
-const RISK_LOOKS: Record<BadgeLevel, BadgeLook> = {
+const RISK_STYLES: Record<BadgeLevel, BadgeStyle> = {
     low: { icon: CircleCheck, tone: 'low' },
     moderate: { icon: CircleAlert, tone: 'moderate' },
     high: { icon: TriangleAlert, tone: 'high' },
@@ -51,7 +51,7 @@ const RISK_LOOKS: Record<BadgeLevel, BadgeLook> = {
 
 /** Risk is always shown as colour, icon and word together. */
 export function RiskBadge({ level }: { level: BadgeLevel }) {
-    return <Badge {...RISK_LOOKS[level]} label={t(`levels.${level}`)} />;
+    return <Badge {...RISK_STYLES[level]} label={t(`levels.${level}`)} />;
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -62,7 +62,7 @@ export function StepperField<Values extends FieldValues, Output>({
     const { field } = useController(props);
     const value = parseDecimal(field.value);
 
-    const changeBy = (direction: 1 | -1) => {
+    const stepValue = (direction: 1 | -1) => {
         const stepIndex = (direction > 0 ? Math.floor : Math.ceil)(value / step) + direction;
         const next = Number.isNaN(value) ? range.min : roundToDecimals(stepIndex * step, 2);
         field.onChange(String(Math.min(Math.max(next, range.min), range.max)));
@@ -81,7 +81,7 @@ export function StepperField<Values extends FieldValues, Output>({
                     background="raised"
                     label={t('common.decrease')}
                     disabled={value <= range.min}
-                    onPress={() => changeBy(-1)}
+                    onPress={() => stepValue(-1)}
                 />
             }
             suffix={
@@ -90,7 +90,7 @@ export function StepperField<Values extends FieldValues, Output>({
                     background="raised"
                     label={t('common.increase')}
                     disabled={value >= range.max}
-                    onPress={() => changeBy(1)}
+                    onPress={() => stepValue(1)}
                 />
             }
         />

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
+import { ListCell } from './list-cell';
 import { PageTitle, ScreenFrame } from './screen';
 import type { PageTitleProps, ScreenFrameProps } from './screen';
 import { GroupItem } from '../primitives/group';
@@ -37,6 +38,7 @@ export function ListScreen<Item extends { id: string }>(props: ListScreenProps<I
                         {children}
                     </Column>
                 }
+                CellRendererComponent={ListCell}
                 ListEmptyComponent={emptyState}
                 maintainVisibleContentPosition={{ disabled: true }}
                 keyboardShouldPersistTaps="handled"

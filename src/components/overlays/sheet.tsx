@@ -6,8 +6,10 @@ import { BackHandler } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
+import { useIsMountedRef } from '@/hooks/use-is-mounted-ref';
 import { t } from '@/locale';
 
+import { useModalSheet } from './sheet-host';
 import { Column } from '../primitives/stack';
 import { Text } from '../primitives/text';
 
@@ -24,21 +26,18 @@ interface SheetProps {
 /** A bottom sheet that is open for as long as it is mounted. */
 export function Sheet({ title, subtitle, onClose, isLocked = false, children }: SheetProps) {
     const modalRef = useRef<BottomSheetModal>(null);
-    const isMountedRef = useRef(false);
+    const isMountedRef = useIsMountedRef();
+    const hasOpenedRef = useRef(false);
     const { theme } = useUnistyles();
     const insets = useSafeAreaInsets();
+    useModalSheet();
 
-    useEffect(() => {
-        isMountedRef.current = true;
-        modalRef.current?.present();
-        return () => {
-            isMountedRef.current = false;
-        };
-    }, []);
+    useEffect(() => modalRef.current?.present(), []);
 
     useEffect(() => {
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            if (!isLocked) {
+            // Dismissing a sheet before it has opened would leave it mounted but invisible.
+            if (!isLocked && hasOpenedRef.current) {
                 modalRef.current?.dismiss();
             }
             return true;
@@ -66,6 +65,7 @@ export function Sheet({ title, subtitle, onClose, isLocked = false, children }: 
             keyboardBlurBehavior="restore"
             // The library also reports the closing animation that follows an unmount.
             onDismiss={() => isMountedRef.current && onClose()}
+            onChange={() => (hasOpenedRef.current = true)}
             backdropComponent={renderBackdrop}
             backgroundStyle={{
                 backgroundColor: theme.colors.sheet,
@@ -80,7 +80,7 @@ export function Sheet({ title, subtitle, onClose, isLocked = false, children }: 
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                 <Column
                     gap={3}
-                    aria-modal
+                    collapsable={false}
                     onAccessibilityEscape={() => !isLocked && modalRef.current?.dismiss()}
                     style={styles.content(insets.bottom)}
                 >

@@ -4,13 +4,13 @@ import type { SubjectRecord } from '@/crud/subject-record';
 import type { Database } from '@/db/database';
 import { t } from '@/locale';
 import { describeChange, describeOverallRisk } from '@/locale/describe-history';
-import { describeOutcome, describeParams } from '@/locale/describe-result';
+import { describeConditions, describeOutcome } from '@/locale/describe-result';
 import { formatFullDate, joinParts } from '@/locale/format';
 
 import { listLatestResults } from './latest-results';
 
 function formatResultLine(assessment: Assessment, record: SubjectRecord): string {
-    const { moduleId, riskLevel, startedAt, params, qualityFlags } = assessment;
+    const { moduleId, riskLevel, startedAt, qualityFlags } = assessment;
     const [sinceBaseline] = computeChanges(record.history, assessment).map((change) =>
         describeChange(change, formatFullDate),
     );
@@ -18,7 +18,7 @@ function formatResultLine(assessment: Assessment, record: SubjectRecord): string
         describeOutcome(assessment),
         riskLevel && t('report.risk', { level: t(`levels.${riskLevel}`) }),
         formatFullDate(startedAt),
-        describeParams(params),
+        describeConditions(assessment),
         sinceBaseline && `${sinceBaseline.title} (${sinceBaseline.verdict.toLowerCase()})`,
         ...qualityFlags.map((flag) => t(`qualityFlags.${flag}`)),
     );

@@ -1,4 +1,6 @@
-import { computeChanges } from '@/analysis/history/change';
+import dayjs from 'dayjs';
+
+import { computeChanges, listLatestPerSeries } from '@/analysis/history/change';
 import { isOutdated } from '@/analysis/history/overall-risk';
 import { getMetricValue } from '@/analysis/module';
 import { getModule } from '@/analysis/modules';
@@ -9,7 +11,13 @@ import type { SubjectRecord } from '@/crud/subject-record';
 import type { Database } from '@/db/database';
 import { t } from '@/locale';
 import { describeChange } from '@/locale/describe-history';
-import { describeInterpretation, describeParams, getMetricLabel } from '@/locale/describe-result';
+import {
+    describeConditions,
+    describeInterpretation,
+    describeOutcome,
+    describeSeries,
+    getMetricLabel,
+} from '@/locale/describe-result';
 import { formatFullDate, formatMetric, joinParts, shortenText } from '@/locale/format';
 
 import { buildTrend } from '../build-trend';
@@ -18,6 +26,7 @@ import { html, renderDrawing } from './html';
 const GAUGE_WIDTH = 200;
 const TREND_SIZE = { width: 330, height: 135 };
 const MAX_NOTE_LENGTH = 160;
+const MAX_OTHER_RESULT_COUNT = 3;
 
 function renderGauge(assessment: Assessment) {
     const reading = getGaugeReading(assessment);
@@ -43,13 +52,34 @@ function describeSecondaryMetrics({ moduleId, results }: Assessment): string {
     );
 }
 
+/** The module's other stances or distances of that day, and any later test that failed. */
+function describeOtherResults(
+    { history }: SubjectRecord,
+    { id, moduleId, startedAt }: Assessment,
+): string[] {
+    return listLatestPerSeries(history, moduleId)
+        .filter((entry) => entry.id !== id && !dayjs(entry.startedAt).isBefore(startedAt, 'day'))
+        .slice(0, MAX_OTHER_RESULT_COUNT)
+        .map((entry) =>
+            t('report.otherResult', {
+                result: joinParts(
+                    describeSeries(entry),
+                    describeOutcome(entry),
+                    entry.riskLevel && t(`levels.${entry.riskLevel}`),
+                    !dayjs(entry.startedAt).isSame(startedAt, 'day') &&
+                        formatFullDate(entry.startedAt),
+                ),
+            }),
+        );
+}
+
 /** One module: its gauge, its latest result in words, and its trend. */
 export function renderResultSection(
     database: Database,
     record: SubjectRecord,
     assessment: Assessment,
 ) {
-    const { moduleId, startedAt, params, qualityFlags, note } = assessment;
+    const { moduleId, startedAt, primaryValue, qualityFlags, note } = assessment;
     const metricLabel = getMetricLabel(moduleId, getModule(moduleId).primaryMetric);
     const trend = buildTrend(database, record, assessment);
     const changes = computeChanges(record.history, assessment).map((change) =>
@@ -58,7 +88,7 @@ export function renderResultSection(
     const context = joinParts(
         formatFullDate(startedAt),
         isOutdated(assessment, new Date()) && t('overall.outdated'),
-        describeParams(params),
+        describeConditions(assessment),
     );
 
     return html`<section class="columns result">
@@ -66,9 +96,14 @@ export function renderResultSection(
         <div class="fill">
             <h3>${t(`modules.${moduleId}.title`)}</h3>
             <p class="muted">${context}</p>
-            <p><b>${metricLabel}: ${describeInterpretation(assessment)}</b></p>
+            <p>
+                <b
+                    >${primaryValue !== null && `${metricLabel}: `}${describeInterpretation(assessment)}</b
+                >
+            </p>
             <p class="muted">${describeSecondaryMetrics(assessment)}</p>
             ${changes.map(({ title, verdict }) => html`<p>${title}: ${verdict.toLowerCase()}</p>`)}
+            ${describeOtherResults(record, assessment).map((line) => html`<p>${line}</p>`)}
             ${qualityFlags.map((flag) => html`<p><i>${t(`qualityFlags.${flag}`)}</i></p>`)}
             ${note && html`<p>${t('result.note')}: ${shortenText(note, MAX_NOTE_LENGTH)}</p>`}
         </div>

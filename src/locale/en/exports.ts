@@ -1,3 +1,5 @@
+import { errors } from './common';
+
 export const exporting = {
     title: 'Exports',
     action: 'Export',
@@ -57,7 +59,7 @@ export const exporting = {
     cancelUpload: 'Cancel upload',
     errors: {
         missingFile: 'A recording’s file is missing from this phone and could not be exported.',
-        storageFull: 'This phone’s storage is full. Free some space, then try again.',
+        storageFull: errors.write.storageFull,
         tooLarge: 'A ZIP holds at most 65,000 files and 4 GB. Export subjects one by one.',
         notShared: 'The file could not be prepared or handed over. Try again.',
         noEndpoint: 'No server is set up. Add one in Settings.',
@@ -76,6 +78,7 @@ export const report = {
     latestResults: 'Latest results',
     noResults: 'No results yet.',
     risk: '{{level}} risk',
+    otherResult: 'Also: {{result}}',
     noRisk: 'No risk level',
     legend: 'Gauges show the risk score out of 100. In the charts ▲ marks a fall, and the bands are the current thresholds.',
     moreFalls_one: 'and {{count}} earlier fall',

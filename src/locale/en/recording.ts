@@ -143,6 +143,7 @@ export const review = {
         message: 'If so, your time counts. If not, it is saved as high risk without a time.',
         completed: 'Completed',
     },
+    tooQuick: '{{duration}} is faster than people can complete this test.',
     earlyStopQuestion: {
         title: 'Was Stop pressed by mistake?',
         confirm: 'Discard',
@@ -153,6 +154,7 @@ export const review = {
 export const questionnaire = {
     position: 'Question {{number}} of {{total}}',
     skip: 'Skip',
+    clear: 'Clear',
     next: 'Next',
     finish: 'Finish',
     slider: 'Confidence',
@@ -201,6 +203,8 @@ export const sequence = {
     current: 'Next',
     finished: 'Sequence finished',
     showSummary: 'Show summary',
+    resumed: 'Continuing the sequence from {{time}}.',
+    failed: '{{condition}}: {{message}}',
     startNew: 'Start a new sequence',
     lastSummary: 'Last summary',
     notRecorded: 'Not recorded',

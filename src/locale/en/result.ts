@@ -16,7 +16,7 @@ export const result = {
     notCompletedMessage:
         'The subject could not complete this test, which counts as high risk. It ended after ' +
         '{{duration}}.',
-    timeHeld: 'Time held',
+    endedAfter: 'Ended after',
     noRisk: 'There is no risk level; the raw data is kept.',
     timedBy: {
         label: 'Ended by',
@@ -30,6 +30,8 @@ export const result = {
     recorded: 'Recorded {{date}}',
     sequence: 'Part of a balance sequence',
     delete: 'Delete result',
+    deleteUnsent:
+        'Its upload has not gone through and will be cancelled. Its recording will be removed from this phone. This cannot be undone.',
     confirmDelete: {
         title: 'Delete this result?',
         message: 'Its recording will be removed from this phone. This cannot be undone.',
@@ -95,6 +97,8 @@ export const qualityFlags = {
     gaps: 'The recording has at least one gap of over 0.1 s.',
     largeMovement: 'There was large movement, such as a step or a loose strap.',
     singleWindow: 'The exponent comes from a single run of 30 strides, so it is less certain.',
+    movementsMissing:
+        'The phone did not detect every part of this test before it was stopped by hand.',
     adaptedWording: 'Adapted wording: these prompts are not the original ABC scale’s.',
 } as const;
 

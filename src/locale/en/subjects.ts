@@ -26,6 +26,7 @@ export const subjectForm = {
     editTitle: 'Edit subject',
     code: 'Code',
     codeHint: 'It appears in file names and exports, so use a code and not a name.',
+    renameHint: 'Files that are already saved keep the code they were saved with.',
     codePlaceholder: 'e.g. S-001',
     codeRequired: 'Enter a code.',
     codeUsed: 'This code is already used. Choose another.',

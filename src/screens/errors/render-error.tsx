@@ -9,7 +9,7 @@ import { t } from '@/locale';
 import { IDLE_RECORDING_STATE, useRecordingStore } from '@/stores/recording';
 
 export function RenderErrorScreen({ retry }: ErrorBoundaryProps) {
-    const recover = async () => {
+    const returnHome = async () => {
         // A recording screen that failed to render never released its reservation.
         useRecordingStore.setState(IDLE_RECORDING_STATE);
         await retry();
@@ -18,7 +18,7 @@ export function RenderErrorScreen({ retry }: ErrorBoundaryProps) {
     return (
         <Screen
             left={null}
-            footer={<PillButton label={t('common.goToSubjects')} onPress={recover} />}
+            footer={<PillButton label={t('common.goToSubjects')} onPress={returnHome} />}
         >
             <StateView
                 isError

@@ -53,7 +53,9 @@ function describeSelection(files: SizedFile[], availableCount: number): string {
 }
 
 export function ExportOptions(props: ExportOptionsProps) {
-    const { subjectId, assessmentIds: initialIds, files, onExport, onClose } = props;
+    const { subjectId, files, onExport, onClose } = props;
+    // A repeated export may name results that have been deleted since.
+    const initialIds = props.assessmentIds?.filter((id) => files.some((file) => file.id === id));
     const scopes = listScopes(initialIds);
     const [content, setContent] = useState(props.content ?? 'recordings');
     const [scope, setScope] = useState(scopes[0]);
@@ -72,7 +74,7 @@ export function ExportOptions(props: ExportOptionsProps) {
                     onChange={setContent}
                 />
             )}
-            {content === 'recordings' && files.length > 1 && (
+            {content === 'recordings' && (files.length > 1 || scope === 'chosen') && (
                 <SegmentedControl
                     label={t('exporting.scope')}
                     choices={scopes.map((value) => ({

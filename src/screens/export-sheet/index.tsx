@@ -34,7 +34,7 @@ export function ExportSheet({ onClose, ...selection }: ExportSelection & { onClo
                 <TaskProgress
                     label={t('exporting.preparing')}
                     progress={task.progress}
-                    onCancel={task.cancel}
+                    onCancel={task.cancelExport}
                 />
             );
         }

@@ -24,8 +24,8 @@ export function useExport() {
     const queryClient = useQueryClient();
     const [progress, setProgress] = useState(0);
     const controllerRef = useRef<AbortController>(null);
-    const cancel = () => controllerRef.current?.abort();
-    useEffect(() => cancel, []);
+    const cancelExport = () => controllerRef.current?.abort();
+    useEffect(() => cancelExport, []);
 
     async function runExport(
         services: AppServices,
@@ -61,5 +61,5 @@ export function useExport() {
         return { result: 'queued', exportId };
     }
 
-    return { ...useAction(runExport, { isFinal: true }), progress, cancel };
+    return { ...useAction(runExport, { isFinal: true }), progress, cancelExport };
 }

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { PillButton } from '@/components/buttons/pill-button';
 import { Badge } from '@/components/feedback/badge';
-import type { BadgeLook } from '@/components/feedback/badge';
+import type { BadgeStyle } from '@/components/feedback/badge';
 import { ListRow } from '@/components/primitives/list-row';
 import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
@@ -23,7 +23,7 @@ import { formatDateTime, joinParts } from '@/locale/format';
 import type { ExportSelection } from '../export-sheet/export-options';
 import { describeExportError } from '../export-sheet/outcome-view';
 
-const STATUS_LOOKS: Record<ExportStatus, BadgeLook> = {
+const STATUS_STYLES: Record<ExportStatus, BadgeStyle> = {
     pending: { icon: Clock, tone: 'accent' },
     done: { icon: Check, tone: 'neutral' },
     failed: { icon: TriangleAlert, tone: 'high' },
@@ -63,7 +63,7 @@ export function ExportRow({ record, onRepeat }: ExportRowProps) {
         },
     );
 
-    const retry = () => {
+    const retryExport = () => {
         if (isCloud) {
             setStatus.run('pending');
         } else {
@@ -86,7 +86,7 @@ export function ExportRow({ record, onRepeat }: ExportRowProps) {
                     t(`exporting.destinations.${destination}`),
                 )}
                 subtitle={joinParts(formatDateTime(record.createdAt), describeContent(record))}
-                badge={<Badge {...STATUS_LOOKS[status]} label={statusLabel} />}
+                badge={<Badge {...STATUS_STYLES[status]} label={statusLabel} />}
             />
             {(error || canRetry) && (
                 <Column gap={3} style={styles.details}>
@@ -101,7 +101,7 @@ export function ExportRow({ record, onRepeat }: ExportRowProps) {
                                 variant="secondary"
                                 size="small"
                                 label={t('exporting.retry')}
-                                onPress={retry}
+                                onPress={retryExport}
                             />
                             {status === 'pending' && (
                                 <PillButton

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import dayjs from 'dayjs';
 import { useLocalSearchParams } from 'expo-router';
 import { useController, useForm } from 'react-hook-form';
-import type { z } from 'zod';
 
 import { DeleteButton } from '@/components/buttons/delete-button';
 import { PillButton } from '@/components/buttons/pill-button';
@@ -23,7 +22,7 @@ import { useUnsavedChangesGuard } from '@/hooks/use-leave-guard';
 import { t } from '@/locale';
 import { createId } from '@/services/ids';
 
-import { fallSchema } from './schema';
+import { createFallSchema } from './schema';
 
 const DATE_PARTS = ['day', 'month', 'year'] as const;
 
@@ -35,7 +34,7 @@ const INJURY_CHOICES = [
 function FallForm({ subject, fall }: { subject: Subject; fall?: Fall }) {
     const initialDate = dayjs(fall?.date);
     const { control, handleSubmit, formState } = useForm({
-        resolver: zodResolver(fallSchema),
+        resolver: zodResolver(createFallSchema(subject.birthYear)),
         defaultValues: {
             date: {
                 day: initialDate.format('D'),
@@ -47,15 +46,15 @@ function FallForm({ subject, fall }: { subject: Subject; fall?: Fall }) {
         },
     });
     const { field: date, fieldState: dateState } = useController({ control, name: 'date' });
-    const liftGuard = useUnsavedChangesGuard(formState.isDirty);
-    const leave = () => {
-        liftGuard();
+    const disableGuard = useUnsavedChangesGuard(formState.isDirty);
+    const leaveScreen = () => {
+        disableGuard();
         goBack();
     };
     const save = useAction(
-        ({ database }, fields: z.output<typeof fallSchema>) =>
+        ({ database }, fields: Omit<Fall, 'id' | 'subjectId'>) =>
             upsertFall(database, { ...fields, id: fall?.id ?? createId(), subjectId: subject.id }),
-        { isFinal: true, onSuccess: leave },
+        { isFinal: true, onSuccess: leaveScreen },
     );
 
     return (
@@ -68,7 +67,7 @@ function FallForm({ subject, fall }: { subject: Subject; fall?: Fall }) {
                         label={t('falls.delete')}
                         confirmation={t('falls.confirmDelete', { returnObjects: true })}
                         onDelete={({ database }) => deleteFall(database, fall.id)}
-                        onDeleted={leave}
+                        onDeleted={leaveScreen}
                     />
                 )
             }

@@ -3,6 +3,7 @@ import Bandage from 'lucide-react-native/icons/bandage';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 
+import { getRecentPeriodStart } from '@/analysis/history/overall-risk';
 import { PillButton } from '@/components/buttons/pill-button';
 import { Badge } from '@/components/feedback/badge';
 import { StateView } from '@/components/feedback/state-view';
@@ -10,8 +11,9 @@ import { SubjectGate } from '@/components/feedback/subject-gate';
 import { ListScreen } from '@/components/layout/list-screen';
 import { ListRow } from '@/components/primitives/list-row';
 import type { Fall } from '@/crud/falls';
+import { getSubjectPath } from '@/hooks/navigation';
 import { t } from '@/locale';
-import { formatFullDate, shortenText } from '@/locale/format';
+import { formatFullDate, joinParts, shortenText } from '@/locale/format';
 
 const NOTE_PREVIEW_LENGTH = 60;
 
@@ -19,7 +21,10 @@ function renderFall({ id, subjectId, date, isInjurious, note }: Fall) {
     return (
         <ListRow
             title={formatFullDate(date)}
-            subtitle={shortenText(note, NOTE_PREVIEW_LENGTH)}
+            subtitle={joinParts(
+                shortenText(note, NOTE_PREVIEW_LENGTH),
+                date < getRecentPeriodStart(new Date()) && t('overall.outdated'),
+            )}
             badge={
                 isInjurious ? (
                     <Badge icon={Bandage} tone="high" label={t('falls.injured')} />
@@ -27,7 +32,7 @@ function renderFall({ id, subjectId, date, isInjurious, note }: Fall) {
                     <Badge icon={Minus} tone="neutral" label={t('falls.notInjured')} />
                 )
             }
-            onPress={() => router.navigate(`/subjects/${subjectId}/falls/${id}`)}
+            onPress={() => router.navigate(getSubjectPath(subjectId, 'falls', id))}
         />
     );
 }
@@ -49,7 +54,9 @@ export function FallsScreen() {
                         <PillButton
                             icon={Plus}
                             label={t('falls.add')}
-                            onPress={() => router.navigate(`/subjects/${subject.id}/falls/new`)}
+                            onPress={() =>
+                                router.navigate(getSubjectPath(subject.id, 'falls', 'new'))
+                            }
                         />
                     }
                 />

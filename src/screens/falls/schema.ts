@@ -29,11 +29,17 @@ const dateSchema = z
         return date.format(DATE_FORMAT);
     });
 
-export const fallSchema = z.object({
-    date: dateSchema,
-    isInjurious: z
-        .boolean()
-        .nullable()
-        .pipe(z.boolean(t('falls.injuryRequired'))),
-    note: createNoteSchema(t('falls.note')),
-});
+export function createFallSchema(birthYear: number | null) {
+    const minYear = birthYear ?? MIN_YEAR;
+    return z.object({
+        date: dateSchema.refine(
+            (date) => dayjs(date).year() >= minYear,
+            t('falls.beforeBirth', { birthYear: minYear }),
+        ),
+        isInjurious: z
+            .boolean()
+            .nullable()
+            .pipe(z.boolean(t('falls.injuryRequired'))),
+        note: createNoteSchema(t('falls.note')),
+    });
+}

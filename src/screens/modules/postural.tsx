@@ -2,7 +2,12 @@ import PersonStanding from 'lucide-react-native/icons/person-standing';
 import { useMemo } from 'react';
 
 import { getMetricValue } from '@/analysis/module';
-import { POSTURAL_DURATION_RANGE_S, posturalModule } from '@/analysis/modules/postural';
+import {
+    PATH_LENGTH_METRIC,
+    POSTURAL_DURATION_RANGE_S,
+    posturalModule,
+    SWAY_AREA_METRIC,
+} from '@/analysis/modules/postural';
 import type { PosturalParams, PosturalResults } from '@/analysis/modules/postural';
 import type { PreparedSignal } from '@/analysis/signal/prepare';
 import { EYES, FEET, SURFACES } from '@/analysis/sway/stance';
@@ -22,8 +27,7 @@ import { formatNumber, getUnit } from '@/locale/format';
 import type { ModuleView } from './module-view';
 import { SignalGate } from './shared/signal-gate';
 
-const [AREA_METRIC, PATH_METRIC] = posturalModule.secondaryMetrics;
-const LIVE_METRICS = [AREA_METRIC, posturalModule.primaryMetric, PATH_METRIC];
+const LIVE_METRICS = [SWAY_AREA_METRIC, posturalModule.primaryMetric, PATH_LENGTH_METRIC];
 const DIRECTIONS = ['anteroposterior', 'mediolateral'] as const;
 const MIN_SWAY_SPAN_MPS2 = 0.2;
 

@@ -21,7 +21,14 @@ export const walkingView: ModuleView<WalkingParams, WalkingResults> = {
     icon: Footprints,
     section: 'core',
     setupFields: [
-        { name: 'distanceM', range: WALK_DISTANCE_RANGE_M, step: 1, decimals: 2, unit: 'm' },
+        {
+            name: 'distanceM',
+            range: WALK_DISTANCE_RANGE_M,
+            step: 1,
+            decimals: 2,
+            unit: 'm',
+            isPerSubject: true,
+        },
         { name: 'phonePosition', options: PHONE_POSITIONS },
         WALKING_AID_FIELD,
     ],

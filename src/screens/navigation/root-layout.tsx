@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useQueryClient } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -7,6 +6,7 @@ import { Appearance } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { UnistylesRuntime, useUnistyles } from 'react-native-unistyles';
 
+import { SheetHost } from '@/components/overlays/sheet-host';
 import { useAppActive } from '@/hooks/use-app-active';
 import { useSetting } from '@/hooks/use-setting';
 import { invalidateStoredQueries } from '@/hooks/use-stored-query';
@@ -34,7 +34,7 @@ export function RootLayout() {
     useAppActive(() => invalidateStoredQueries(queryClient));
 
     return (
-        <BottomSheetModalProvider>
+        <SheetHost>
             <StatusBar style={rt.themeName === 'dark' ? 'light' : 'dark'} />
             <Stack
                 screenOptions={{
@@ -51,6 +51,6 @@ export function RootLayout() {
                     options={{ fullScreenGestureEnabled: false }}
                 />
             </Stack>
-        </BottomSheetModalProvider>
+        </SheetHost>
     );
 }

@@ -13,17 +13,18 @@ import { SubjectGate } from '@/components/feedback/subject-gate';
 import { ChipBar } from '@/components/forms/segmented-control';
 import { ListScreen } from '@/components/layout/list-screen';
 import { SectionTitle } from '@/components/primitives/card';
+import { ChangeList } from '@/components/records/change-list';
+import { HistoryRow } from '@/components/records/history-row';
 import type { SubjectRecord } from '@/crud/subject-record';
 import { buildTrend } from '@/export/build-trend';
+import { getSubjectPath } from '@/hooks/navigation';
 import { useServices } from '@/hooks/use-services';
 import { t } from '@/locale';
 import { describeSeries } from '@/locale/describe-result';
 import { capitalizeText, formatDate } from '@/locale/format';
 
 import { ExportSheet } from '../export-sheet';
-import { ChangeList } from './change-list';
 import { TrendCard } from './trend-card';
-import { HistoryRow } from '../subject-detail/history-row';
 
 const MODULE_CHOICES = MODULES.map(({ id }) => ({ value: id, label: t(`modules.${id}.name`) }));
 
@@ -67,7 +68,9 @@ function Progress({ record }: { record: SubjectRecord }) {
                 >
                     <PillButton
                         label={t('progress.startTest')}
-                        onPress={() => router.navigate(`/subjects/${subject.id}/setup/${moduleId}`)}
+                        onPress={() =>
+                            router.navigate(getSubjectPath(subject.id, 'setup', moduleId))
+                        }
                     />
                 </StateView>
             }

@@ -11,6 +11,7 @@ import { Card } from '@/components/primitives/card';
 import { Quantity } from '@/components/primitives/quantity';
 import { Column } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
+import { getResultPath } from '@/hooks/navigation';
 import { t } from '@/locale';
 import { describeOutcome, describeSeries, getMetricLabel } from '@/locale/describe-result';
 import { formatDate, formatNumber, getUnit, joinParts } from '@/locale/format';
@@ -32,7 +33,7 @@ export function TrendCard({ trend }: { trend: Trend }) {
         .onEnd(({ x, y }) => {
             const index = findNearestPoint(drawing.points, [x, y], TAP_RADIUS);
             if (index >= 0) {
-                router.navigate(`/results/${entries[index].id}`);
+                router.navigate(getResultPath(entries[index].id));
             }
         });
 

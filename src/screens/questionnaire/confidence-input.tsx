@@ -34,7 +34,7 @@ export function ConfidenceInput({ value, onChange }: ConfidenceInputProps) {
         }
     };
     // The first press of either button sets the midpoint, where the slider rests.
-    const changeBy = (difference: number) =>
+    const stepValue = (difference: number) =>
         setValue(value === null ? MIDPOINT : value + difference);
 
     return (
@@ -46,7 +46,7 @@ export function ConfidenceInput({ value, onChange }: ConfidenceInputProps) {
                     diameter={BUTTON_DIAMETER}
                     label={t('common.decrease')}
                     disabled={value === min}
-                    onPress={() => changeBy(-step)}
+                    onPress={() => stepValue(-step)}
                 />
                 <Column fill align="center" aria-live="polite">
                     {value === null ? (
@@ -73,7 +73,7 @@ export function ConfidenceInput({ value, onChange }: ConfidenceInputProps) {
                     diameter={BUTTON_DIAMETER}
                     label={t('common.increase')}
                     disabled={value === max}
-                    onPress={() => changeBy(step)}
+                    onPress={() => stepValue(step)}
                 />
             </Row>
             <Slider

@@ -32,8 +32,10 @@ function Questionnaire({ subjectId }: { subjectId: string }) {
                 <PillButton
                     variant="plain"
                     size="small"
-                    label={t('questionnaire.skip')}
-                    onPress={questionnaire.skipItem}
+                    label={t(value === null ? 'questionnaire.skip' : 'questionnaire.clear')}
+                    onPress={
+                        value === null ? questionnaire.goNext : () => questionnaire.setValue(null)
+                    }
                 />
             }
             footer={

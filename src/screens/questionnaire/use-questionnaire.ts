@@ -4,7 +4,9 @@ import { useState } from 'react';
 import type { Answers } from '@/analysis/module';
 import { ABC_ITEM_COUNT, ABC_MIN_ANSWER_COUNT, abcModule } from '@/analysis/modules/abc';
 import { createSampleTable } from '@/analysis/samples';
+import { findAssessment } from '@/crud/assessments';
 import { askConfirmation } from '@/hooks/ask-confirmation';
+import { getResultPath } from '@/hooks/navigation';
 import { useAction } from '@/hooks/use-action';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useServices } from '@/hooks/use-services';
@@ -25,19 +27,17 @@ export function useQuestionnaire(subjectId: string) {
     }));
     const [answers, setAnswers] = useState<Answers>(() => ALL_ITEM_INDICES.map(() => null));
     // The items that Next steps through: all of them, or on a second pass the skipped ones.
-    const [{ itemIndices, position }, setPass] = useState({
-        itemIndices: ALL_ITEM_INDICES,
-        position: 0,
-    });
-    const itemIndex = itemIndices[position];
-    const isLastItem = position === itemIndices.length - 1;
+    const [itemIndices, setItemIndices] = useState(ALL_ITEM_INDICES);
+    const [itemIndex, setItemIndex] = useState(0);
+    const nextIndex = itemIndices.find((index) => index > itemIndex);
 
-    const liftGuard = useLeaveGuard(true, () =>
+    const disableGuard = useLeaveGuard(true, () =>
         askConfirmation(dialogs, t('questionnaire.confirmLeave', { returnObjects: true })),
     );
 
-    async function offerSkippedItems(finalAnswers: Answers): Promise<boolean> {
-        const skippedIndices = ALL_ITEM_INDICES.filter((index) => finalAnswers[index] === null);
+    /** Returns to the skipped items, and says so, if too few are answered and the subject agrees. */
+    async function offerSkippedItems(): Promise<boolean> {
+        const skippedIndices = ALL_ITEM_INDICES.filter((index) => answers[index] === null);
         const answeredCount = ABC_ITEM_COUNT - skippedIndices.length;
         if (answeredCount >= ABC_MIN_ANSWER_COUNT) {
             return false;
@@ -54,69 +54,48 @@ export function useQuestionnaire(subjectId: string) {
             ],
         });
         if (choice === 'review') {
-            setPass({ itemIndices: skippedIndices, position: 0 });
+            setItemIndices(skippedIndices);
+            setItemIndex(skippedIndices[0]);
         }
         return choice === 'review';
     }
 
-    const save = useAction(
-        async (services, finalAnswers: Answers) => {
-            const { id, startedAt, atS } = start;
-            const endS = Math.round(getMonotonicTimeS() - atS);
-            const capture = {
-                params: {},
-                samples: createSampleTable(0),
-                answers: finalAnswers,
-                startS: 0,
-                endS,
-                endReason: 'operator' as const,
-            };
-            const draft = {
-                id,
-                subjectId,
-                moduleId: abcModule.id,
-                startedAt,
-                sequenceId: null,
-                capture,
-            };
-            await saveAssessment(services, await evaluateDraft(services.database, draft));
-        },
-        {
-            isFinal: true,
-            onSuccess: () => {
-                liftGuard();
-                router.replace(`/results/${start.id}`);
-            },
-        },
-    );
-
-    const finish = useAction(async (_, finalAnswers: Answers) => {
-        if (!(await offerSkippedItems(finalAnswers))) {
-            save.run(finalAnswers);
+    const save = useAction(async (services) => {
+        // A tap during the transition to the Result must not save a second time.
+        if (findAssessment(services.database, start.id) || (await offerSkippedItems())) {
+            return;
         }
+        const { id, startedAt, atS } = start;
+        const endS = Math.round(getMonotonicTimeS() - atS);
+        const capture = {
+            params: {},
+            samples: createSampleTable(0),
+            answers,
+            startS: 0,
+            endS,
+            endReason: 'operator' as const,
+        };
+        const draft = {
+            id,
+            subjectId,
+            moduleId: abcModule.id,
+            startedAt,
+            sequenceId: null,
+            capture,
+        };
+        await saveAssessment(services, await evaluateDraft(services.database, draft));
+        disableGuard();
+        router.replace(getResultPath(id));
     });
-
-    const replaceAnswer = (value: number | null) =>
-        answers.map((answer, index) => (index === itemIndex ? value : answer));
-
-    function advance(nextAnswers: Answers) {
-        setAnswers(nextAnswers);
-        if (isLastItem) {
-            finish.run(nextAnswers);
-        } else {
-            setPass({ itemIndices, position: position + 1 });
-        }
-    }
 
     return {
         itemIndex,
-        isLastItem,
+        isLastItem: nextIndex === undefined,
         value: answers[itemIndex],
         isSaving: save.isRunning,
-        setValue: (value: number) => setAnswers(replaceAnswer(value)),
-        goNext: () => advance(answers),
-        skipItem: () => advance(replaceAnswer(null)),
-        goPrevious:
-            position > 0 ? () => setPass({ itemIndices, position: position - 1 }) : undefined,
+        setValue: (value: number | null) =>
+            setAnswers(answers.map((answer, index) => (index === itemIndex ? value : answer))),
+        goNext: () => (nextIndex === undefined ? save.run() : setItemIndex(nextIndex)),
+        goPrevious: itemIndex > 0 ? () => setItemIndex(itemIndex - 1) : undefined,
     };
 }

@@ -14,7 +14,7 @@ import { UnsavedOutcome } from './unsaved-outcome';
 export function RecordingScreen() {
     const [request] = useState(() => useRecordingStore.getState().request);
     const [ending, setEnding] = useState<(RecorderEnding & { draftId: string }) | null>(null);
-    const retry = () => setEnding(null);
+    const restartTest = () => setEnding(null);
 
     useEffect(() => () => useRecordingStore.setState(IDLE_RECORDING_STATE), []);
 
@@ -33,7 +33,7 @@ export function RecordingScreen() {
         return (
             <UnsavedOutcome
                 {...t(`recording.aborted.${ending.reason}`, { returnObjects: true })}
-                onRetry={retry}
+                onRetry={restartTest}
             />
         );
     }
@@ -44,7 +44,7 @@ export function RecordingScreen() {
         <ReviewScreen
             draft={{ id, subjectId, moduleId, sequenceId, startedAt, capture }}
             subjectCode={subjectCode}
-            onRetry={retry}
+            onRetry={restartTest}
         />
     );
 }

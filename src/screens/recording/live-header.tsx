@@ -35,7 +35,7 @@ export function LiveHeader({ request }: { request: RecordingRequest }) {
             time={isRecording ? clock : { value: String(countdownS), unit: '' }}
             description={joinParts(status, describeParams(params))}
             // A chair back must find nothing to press.
-            canClose={!isRecording || view?.stopControl !== 'slider'}
+            canClose={!isRecording || !view?.endsSeated}
         >
             {isCountdownTimer && (
                 <Column style={{ alignSelf: 'stretch', marginTop: 8 }}>

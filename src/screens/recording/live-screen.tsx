@@ -31,7 +31,7 @@ export function LiveScreen({ request, onEnd }: LiveScreenProps) {
     const isRecording = useRecordingStore((state) => state.phase === 'recording');
 
     useLeaveGuard(isRecording, async () => {
-        const heldS = recorder.getElapsedS();
+        const elapsedS = recorder.getElapsedS();
         recorder.suspend();
         const choice = await dialogs.showDialog({
             title: t('recording.endEarlyQuestion.title'),
@@ -50,7 +50,7 @@ export function LiveScreen({ request, onEnd }: LiveScreenProps) {
         if (choice === 'resume') {
             recorder.resume();
         } else if (choice === 'notCompleted') {
-            recorder.endAsNotCompleted(heldS);
+            recorder.endAsNotCompleted(elapsedS);
         }
         return choice === 'discard';
     });

@@ -6,26 +6,27 @@ import type { Dialogs } from '@/services/types';
 
 import { MODULE_VIEWS } from '../modules';
 
-/** After a test that normally ends itself was stopped by hand. Null means discard. */
-export async function askCompletion(dialogs: Dialogs, draft: Draft): Promise<Draft | null> {
-    const isSelfEnding = MODULE_VIEWS[draft.moduleId].recording?.stopControl === 'slider';
-    if (!isSelfEnding || draft.capture.endReason !== 'operator') {
-        return draft;
+/** Whether the operator says that a test they stopped by hand was not completed. */
+export async function confirmNotCompleted(
+    dialogs: Dialogs,
+    { moduleId, capture }: Draft,
+): Promise<boolean> {
+    if (!MODULE_VIEWS[moduleId].recording?.endsSeated || capture.endReason !== 'operator') {
+        return false;
     }
-    const endReason = await dialogs.showDialog({
+    const choice = await dialogs.showDialog({
         title: t('review.completionQuestion.title'),
         message: t('review.completionQuestion.message'),
         actions: [
-            { id: 'discard', label: t('common.discard'), style: 'destructive' },
             { id: 'notCompleted', label: t('recording.notCompleted') },
-            { id: 'operator', label: t('review.completionQuestion.completed') },
+            { id: 'completed', label: t('review.completionQuestion.completed') },
         ],
     });
-    return endReason === 'discard' ? null : { ...draft, capture: { ...draft.capture, endReason } };
+    return choice === 'notCompleted';
 }
 
 /** Whether the operator says that an implausible result came from a mistaken press of Stop. */
-export async function askMistakenStop(
+export async function confirmMistakenStop(
     dialogs: Dialogs,
     { moduleId, evaluation }: EvaluatedDraft,
 ): Promise<boolean> {
@@ -39,7 +40,7 @@ export async function askMistakenStop(
 }
 
 /** Keeping for later is offered only when the draft is on disk. */
-export function askLeave(dialogs: Dialogs, isStored: boolean) {
+export function promptLeaveAction(dialogs: Dialogs, isStored: boolean) {
     const keepAction = { id: 'keep', label: t('review.leaveQuestion.keep') } as const;
     return dialogs.showDialog({
         title: t('review.leaveQuestion.title'),

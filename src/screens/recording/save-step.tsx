@@ -44,7 +44,7 @@ export function SaveStep({
         resolver: zodResolver(formSchema),
         defaultValues: { fileName: proposeFileName(subjectCode, moduleId, startedAt) },
     });
-    const submit = handleSubmit(({ fileName }) => onSave(fileName));
+    const submitForm = handleSubmit(({ fileName }) => onSave(fileName));
 
     if (!isOpen) {
         return <PillButton label={t('review.title')} onPress={() => setIsOpen(true)} />;
@@ -65,6 +65,9 @@ export function SaveStep({
             {failureReason && (
                 <Notice message={describeFailure(moduleId, failureReason, results)} />
             )}
+            {evaluation.qualityFlags.map((flag) => (
+                <Notice key={flag} message={t(`qualityFlags.${flag}`)} />
+            ))}
             <TextField
                 isInSheet
                 control={control}
@@ -74,10 +77,10 @@ export function SaveStep({
                 unit=".csv"
                 autoCapitalize="none"
                 autoCorrect={false}
-                onSubmitEditing={submit}
+                onSubmitEditing={submitForm}
             />
             {errorMessage && <Notice isError message={`${errorMessage} ${t('review.kept')}`} />}
-            <PillButton label={t('common.save')} isBusy={isSaving} onPress={submit} />
+            <PillButton label={t('common.save')} isBusy={isSaving} onPress={submitForm} />
             <PillButton
                 variant="destructive"
                 size="small"

@@ -4,18 +4,18 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { CancelledError } from '@/analysis/computation';
 import type { FailureReason } from '@/analysis/outcome';
-import { goBack } from '@/hooks/navigation';
+import { getResultPath, goBack } from '@/hooks/navigation';
 import { useAction } from '@/hooks/use-action';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useServices } from '@/hooks/use-services';
 import { invalidateStoredQueries } from '@/hooks/use-stored-query';
-import { removeDraft, writeDraft } from '@/recording/drafts';
+import { removeDraft, replaceDraft, writeDraft } from '@/recording/drafts';
 import type { Draft } from '@/recording/drafts';
 import { evaluateDraft } from '@/recording/evaluate-draft';
 import type { EvaluatedDraft } from '@/recording/evaluate-draft';
 import { saveAssessment } from '@/recording/save-assessment';
 
-import { askCompletion, askLeave, askMistakenStop } from './review-questions';
+import { confirmMistakenStop, confirmNotCompleted, promptLeaveAction } from './review-questions';
 
 type ReviewState =
     | { step: 'storing' }
@@ -31,11 +31,12 @@ export function useDraftReview(draft: Draft, isRecovered: boolean) {
     const queryClient = useQueryClient();
     const [state, setState] = useState<ReviewState>({ step: 'storing' });
     const [isStored, setIsStored] = useState(isRecovered);
+    const draftRef = useRef(draft);
     const computationRef = useRef<AbortController>(null);
 
-    const discard = useAction(() => removeDraft(documents, draft), {
+    const discard = useAction(() => removeDraft(documents, draftRef.current), {
         isFinal: true,
-        onSuccess: () => leave(goBack),
+        onSuccess: () => leaveScreen(goBack),
         onError: () =>
             setState((current) =>
                 current.step === 'computing' ? { step: 'paused', hasFailed: false } : current,
@@ -48,47 +49,62 @@ export function useDraftReview(draft: Draft, isRecovered: boolean) {
             isFinal: true,
             showsOwnError: true,
             onSuccess: () =>
-                leave(draft.sequenceId ? goBack : () => router.replace(`/results/${draft.id}`)),
+                leaveScreen(
+                    draft.sequenceId
+                        ? goBack
+                        : () => router.replace(getResultPath(draftRef.current.id)),
+                ),
         },
     );
 
-    const liftGuard = useLeaveGuard(state.step !== 'invalid', async () => {
+    const disableGuard = useLeaveGuard(state.step !== 'invalid', async () => {
         // A trial of a sequence is about to save itself and leave, which would outdate the question.
         const isSavingItself = draft.sequenceId !== null && state.step === 'computing';
         if (state.step === 'storing' || isSavingItself || save.isRunning) {
             return false;
         }
-        const choice = await askLeave(dialogs, isStored);
+        const choice = await promptLeaveAction(dialogs, isStored);
         if (choice === 'discard') {
             discard.run();
         }
         return choice === 'keep';
     });
 
-    function leave(navigate: () => void) {
-        liftGuard();
+    function leaveScreen(navigate: () => void) {
+        disableGuard();
         navigate();
     }
 
-    async function compute() {
+    /** Writes the answer into the draft file; if that fails, the answer still holds in memory. */
+    async function markNotCompleted() {
+        const current = draftRef.current;
+        const capture = { ...current.capture, endReason: 'notCompleted' as const };
+        draftRef.current = await replaceDraft(documents, current, capture).catch(() => ({
+            ...current,
+            capture,
+        }));
+        invalidateStoredQueries(queryClient);
+    }
+
+    async function computeResult() {
         const controller = new AbortController();
         computationRef.current = controller;
         setState({ step: 'computing', progress: 0 });
-        const confirmedDraft = await askCompletion(dialogs, draft);
-        const evaluated =
-            confirmedDraft &&
-            (await evaluateDraft(database, confirmedDraft, {
-                signal: controller.signal,
-                onProgress: (progress) => setState({ step: 'computing', progress }),
-            }));
+        if (await confirmNotCompleted(dialogs, draftRef.current)) {
+            await markNotCompleted();
+        }
+        const evaluated = await evaluateDraft(database, draftRef.current, {
+            signal: controller.signal,
+            onProgress: (progress) => setState({ step: 'computing', progress }),
+        });
 
-        if (!evaluated || (await askMistakenStop(dialogs, evaluated))) {
+        if (await confirmMistakenStop(dialogs, evaluated)) {
             discard.run();
         } else if (
             evaluated.evaluation.status === 'invalid' &&
             evaluated.evaluation.failureReason
         ) {
-            await removeDraft(documents, draft);
+            await removeDraft(documents, draftRef.current);
             invalidateStoredQueries(queryClient);
             setState({ step: 'invalid', reason: evaluated.evaluation.failureReason });
         } else {
@@ -100,7 +116,7 @@ export function useDraftReview(draft: Draft, isRecovered: boolean) {
     }
 
     function startComputation() {
-        compute().catch((error) =>
+        computeResult().catch((error) =>
             setState({ step: 'paused', hasFailed: !(error instanceof CancelledError) }),
         );
     }

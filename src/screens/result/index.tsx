@@ -12,12 +12,13 @@ import { QueryGate } from '@/components/feedback/query-gate';
 import { Screen } from '@/components/layout/screen';
 import { Group } from '@/components/primitives/group';
 import { ListRow } from '@/components/primitives/list-row';
+import { ChangeList } from '@/components/records/change-list';
 import type { Assessment } from '@/crud/assessments';
 import type { SubjectRecord } from '@/crud/subject-record';
-import { goBack } from '@/hooks/navigation';
+import { getSubjectPath, goBack } from '@/hooks/navigation';
 import { useAssessment } from '@/hooks/use-records';
 import { t } from '@/locale';
-import { describeParams } from '@/locale/describe-result';
+import { describeConditions } from '@/locale/describe-result';
 import { capitalizeText, formatDate, formatDateTime, joinParts } from '@/locale/format';
 import { deleteAssessment } from '@/recording/delete-records';
 
@@ -26,9 +27,14 @@ import { MODULE_VIEWS } from '../modules';
 import { MetricsTable } from './metrics-table';
 import { NoteSheet } from './note-sheet';
 import { VerdictCard } from './verdict-card';
-import { ChangeList } from '../progress/change-list';
 
-function Result({ assessment, record }: { assessment: Assessment; record: SubjectRecord }) {
+interface ResultProps {
+    assessment: Assessment;
+    record: SubjectRecord;
+    hasUnsentUpload: boolean;
+}
+
+function Result({ assessment, record, hasUnsentUpload }: ResultProps) {
     const { id, subjectId, moduleId, note, sequenceId } = assessment;
     const view = MODULE_VIEWS[moduleId];
     const [openSheet, setOpenSheet] = useState<'export' | 'note' | null>(null);
@@ -38,11 +44,14 @@ function Result({ assessment, record }: { assessment: Assessment; record: Subjec
         <Screen
             caption={joinParts(record.subject.code, formatDateTime(assessment.startedAt))}
             title={t(`modules.${moduleId}.title`)}
-            subtitle={capitalizeText(describeParams(assessment.params))}
+            subtitle={capitalizeText(describeConditions(assessment))}
             right={
                 <DeleteButton
                     label={t('result.delete')}
-                    confirmation={t('result.confirmDelete', { returnObjects: true })}
+                    confirmation={{
+                        ...t('result.confirmDelete', { returnObjects: true }),
+                        ...(hasUnsentUpload && { message: t('result.deleteUnsent') }),
+                    }}
                     onDelete={(services) => deleteAssessment(services, assessment)}
                     onDeleted={goBack}
                 />
@@ -68,7 +77,8 @@ function Result({ assessment, record }: { assessment: Assessment; record: Subjec
                         icon={ListOrdered}
                         title={t('result.sequence')}
                         onPress={() =>
-                            router.navigate(`/subjects/${subjectId}/sequences/${sequenceId}`)
+                            // Replaces this screen, so that the stack never holds one Result twice.
+                            router.dismissTo(getSubjectPath(subjectId, 'sequences', sequenceId))
                         }
                     />
                 )}

@@ -20,7 +20,7 @@ export function MetricsTable({ assessment }: { assessment: Assessment }) {
     return (
         <Group>
             {endReason === 'notCompleted' && (
-                <ValueRow label={t('result.timeHeld')} value={formatSeconds(durationS)} />
+                <ValueRow label={t('result.endedAfter')} value={formatSeconds(durationS)} />
             )}
             {metrics.map((metric) => {
                 const value = getMetricValue(results, metric);

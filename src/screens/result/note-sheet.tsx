@@ -8,7 +8,7 @@ import { createNoteSchema } from '@/components/forms/schemas';
 import { Sheet } from '@/components/overlays/sheet';
 import { updateAssessmentNote } from '@/crud/assessments';
 import type { Assessment } from '@/crud/assessments';
-import { askConfirmation } from '@/hooks/ask-confirmation';
+import { confirmDiscardChanges } from '@/hooks/ask-confirmation';
 import { useAction } from '@/hooks/use-action';
 import { useServices } from '@/hooks/use-services';
 import { t } from '@/locale';
@@ -34,11 +34,8 @@ export function NoteSheet({
         },
     );
 
-    const cancel = async () => {
-        if (
-            !formState.isDirty ||
-            (await askConfirmation(dialogs, t('common.discardChanges', { returnObjects: true })))
-        ) {
+    const cancelEdit = async () => {
+        if (!formState.isDirty || (await confirmDiscardChanges(dialogs))) {
             onClose();
         }
     };
@@ -58,7 +55,12 @@ export function NoteSheet({
                 hint={t('result.noteHint')}
             />
             <PillButton label={t('common.save')} onPress={handleSubmit(save.run)} />
-            <PillButton variant="plain" size="small" label={t('common.cancel')} onPress={cancel} />
+            <PillButton
+                variant="plain"
+                size="small"
+                label={t('common.cancel')}
+                onPress={cancelEdit}
+            />
         </Sheet>
     );
 }

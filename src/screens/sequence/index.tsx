@@ -5,7 +5,6 @@ import { SEQUENCE_TRIAL_DURATION_S } from '@/analysis/history/balance-sequence';
 import { posturalModule } from '@/analysis/modules/postural';
 import type { Stance } from '@/analysis/sway/stance';
 import { PillButton } from '@/components/buttons/pill-button';
-import { Notice } from '@/components/feedback/notice';
 import { ProgressBar } from '@/components/feedback/progress-bar';
 import { SubjectGate } from '@/components/feedback/subject-gate';
 import { Screen } from '@/components/layout/screen';
@@ -15,14 +14,14 @@ import { ListRow } from '@/components/primitives/list-row';
 import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import type { SubjectRecord } from '@/crud/subject-record';
+import { getSubjectPath, goBack } from '@/hooks/navigation';
 import { useSetting } from '@/hooks/use-setting';
 import { t } from '@/locale';
-import { describeFailure } from '@/locale/describe-result';
 import { formatDateTime } from '@/locale/format';
 import { requestRecording } from '@/stores/recording';
 
-import { RestNotice } from './rest-notice';
 import { describeCondition, TrialList } from './trial-list';
+import { TrialNotice } from './trial-notice';
 import { useSequence } from './use-sequence';
 import { SoundOffNotice } from '../setup/guidance';
 import { MotionAccessGate } from '../setup/motion-access-gate';
@@ -55,10 +54,11 @@ function SequenceGuide({ record: { subject, history } }: { record: SubjectRecord
     const earlierTrial = history.find(
         (entry) => entry.sequenceId && entry.sequenceId !== sequenceId,
     );
+    const earlierSequenceId = earlierTrial?.sequenceId;
     const position = stance
         ? t('sequence.position', { number: currentIndex + 1, total: trials.length })
         : t('sequence.finished');
-    const getSummaryPath = (id: string | null) => `/subjects/${subject.id}/sequences/${id}`;
+    const getSummaryPath = (id: string) => getSubjectPath(subject.id, 'sequences', id);
 
     const startTrial = () => {
         const params = { ...stance, durationS: SEQUENCE_TRIAL_DURATION_S, sampleRateHz };
@@ -74,6 +74,11 @@ function SequenceGuide({ record: { subject, history } }: { record: SubjectRecord
         }
     };
 
+    const showSummary = () => {
+        sequence.finishSequence();
+        router.replace(getSummaryPath(sequenceId));
+    };
+
     const footer = stance ? (
         <Row gap={2}>
             <PillButton
@@ -87,9 +92,8 @@ function SequenceGuide({ record: { subject, history } }: { record: SubjectRecord
         </Row>
     ) : (
         <PillButton
-            label={t('sequence.showSummary')}
-            disabled={!latestTrial}
-            onPress={() => router.replace(getSummaryPath(sequenceId))}
+            label={t(latestTrial ? 'sequence.showSummary' : 'common.done')}
+            onPress={latestTrial ? showSummary : goBack}
         />
     );
 
@@ -101,29 +105,22 @@ function SequenceGuide({ record: { subject, history } }: { record: SubjectRecord
             footer={footer}
         >
             <ProgressBar label={position} progress={stance ? currentIndex / trials.length : 1} />
-            {latestTrial?.failureReason && (
-                <Notice
-                    isError
-                    message={describeFailure(posturalModule.id, latestTrial.failureReason, {})}
-                />
+            {latestTrial && (stance || latestTrial.failureReason) && (
+                <TrialNotice entry={latestTrial} isResumed={latestTrial.id === initialEntryId} />
             )}
-            {stance &&
-                latestTrial &&
-                !latestTrial.failureReason &&
-                latestTrial.id !== initialEntryId && <RestNotice key={latestTrial.id} />}
             {stance && <Instructions stance={stance} />}
             {stance && <SoundOffNotice />}
             {stance && <PlacementCard moduleId={posturalModule.id} placement="lowerBack" />}
             <TrialList {...sequence} onRepeat={sequence.repeatTrial} />
             <Group>
                 {latestTrial && (
-                    <ListRow title={t('sequence.startNew')} onPress={sequence.restart} />
+                    <ListRow title={t('sequence.startNew')} onPress={sequence.restartSequence} />
                 )}
-                {earlierTrial && (
+                {earlierSequenceId && (
                     <ListRow
                         title={t('sequence.lastSummary')}
                         subtitle={formatDateTime(earlierTrial.startedAt)}
-                        onPress={() => router.navigate(getSummaryPath(earlierTrial.sequenceId))}
+                        onPress={() => router.navigate(getSummaryPath(earlierSequenceId))}
                     />
                 )}
             </Group>

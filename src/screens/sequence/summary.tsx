@@ -4,7 +4,7 @@ import { listTrials } from '@/analysis/history/balance-sequence';
 import type { Trial } from '@/analysis/history/balance-sequence';
 import { isMeasured } from '@/analysis/history/entry';
 import { getMetricValue } from '@/analysis/module';
-import { posturalModule } from '@/analysis/modules/postural';
+import { SWAY_AREA_METRIC } from '@/analysis/modules/postural';
 import { computeSway } from '@/analysis/sway/sway';
 import type { Sway } from '@/analysis/sway/sway';
 import { drawStabilogram, getStabilogramRadius } from '@/charts/stabilogram';
@@ -18,6 +18,7 @@ import { findAssessment } from '@/crud/assessments';
 import { findSubjectRecord } from '@/crud/subject-record';
 import type { AppServices } from '@/db/database';
 import { loadSignal } from '@/export/load-signal';
+import { getResultPath } from '@/hooks/navigation';
 import { useStoredQuery } from '@/hooks/use-stored-query';
 import { t } from '@/locale';
 import { formatDateTime, formatMetric, joinParts } from '@/locale/format';
@@ -28,8 +29,6 @@ interface TrialSummary extends Trial {
     areaM2ps4: number | null;
     sway: Sway | null;
 }
-
-const [AREA_METRIC] = posturalModule.secondaryMetrics;
 
 async function loadTrial(
     { database, documents }: AppServices,
@@ -44,7 +43,7 @@ async function loadTrial(
     const signal = await loadSignal(documents, assessment.filePath).catch(() => null);
     return {
         ...trial,
-        areaM2ps4: getMetricValue(assessment.results, AREA_METRIC),
+        areaM2ps4: getMetricValue(assessment.results, SWAY_AREA_METRIC),
         sway: signal && computeSway(signal),
     };
 }
@@ -82,12 +81,12 @@ function TrialTile({ trial, reference, radiusMps2 }: TrialTileProps) {
         t('sequence.ratio', { ratio: (areaM2ps4 / reference.areaM2ps4).toFixed(1) });
     const headline =
         areaM2ps4 === null ? describeTrialOutcome(trial) : ratio || t('sequence.noRatio');
-    const area = areaM2ps4 !== null && formatMetric(areaM2ps4, AREA_METRIC);
+    const area = areaM2ps4 !== null && formatMetric(areaM2ps4, SWAY_AREA_METRIC);
 
     return (
         <Tile
             label={joinParts(condition, headline, area)}
-            onPress={entry && (() => router.navigate(`/results/${entry.id}`))}
+            onPress={entry && (() => router.navigate(getResultPath(entry.id)))}
         >
             <Text variant="label" color="muted">
                 {condition}

@@ -1,17 +1,22 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
 
-import { listTrials } from '@/analysis/history/balance-sequence';
+import { isTrialDone, listTrials } from '@/analysis/history/balance-sequence';
 import type { HistoryEntry } from '@/analysis/history/entry';
+import { useSetting } from '@/hooks/use-setting';
 import { createId } from '@/services/ids';
 
 /** A sequence that was interrupted today continues where it stopped. */
-function findUnfinishedSequenceId(history: HistoryEntry[]): string | null {
+function findUnfinishedSequenceId(
+    history: HistoryEntry[],
+    finishedSequenceId: string,
+): string | null {
     const { sequenceId, startedAt } = history.find((entry) => entry.sequenceId) ?? {};
     const isUnfinished =
         sequenceId &&
         dayjs(startedAt).isSame(dayjs(), 'day') &&
-        !listTrials(history, sequenceId).at(-1)?.entry;
+        sequenceId !== finishedSequenceId &&
+        !listTrials(history, sequenceId).every(isTrialDone);
     return isUnfinished ? sequenceId : null;
 }
 
@@ -26,15 +31,18 @@ function createState(sequenceId: string) {
 
 /** The position in a balance sequence. What has been recorded comes from the saved assessments. */
 export function useSequence(history: HistoryEntry[]) {
+    const [finishedSequenceId, setFinishedSequenceId] = useSetting('finishedSequenceId');
     const [state, setState] = useState(() =>
-        createState(findUnfinishedSequenceId(history) ?? createId()),
+        createState(findUnfinishedSequenceId(history, finishedSequenceId) ?? createId()),
     );
     const { sequenceId, skippedIndices, repeat } = state;
     const trials = listTrials(history, sequenceId);
     const isRepeating = repeat !== null && trials[repeat.index].entry?.id === repeat.entryId;
     const currentIndex = isRepeating
         ? repeat.index
-        : trials.findIndex(({ entry }, index) => !entry && !skippedIndices.includes(index));
+        : trials.findIndex(
+              (trial, index) => !isTrialDone(trial) && !skippedIndices.includes(index),
+          );
 
     return {
         sequenceId,
@@ -46,6 +54,7 @@ export function useSequence(history: HistoryEntry[]) {
             setState({ ...state, repeat: null, skippedIndices: [...skippedIndices, currentIndex] }),
         repeatTrial: (index: number) =>
             setState({ ...state, repeat: { index, entryId: trials[index].entry?.id } }),
-        restart: () => setState(createState(createId())),
+        finishSequence: () => setFinishedSequenceId(sequenceId),
+        restartSequence: () => setState(createState(createId())),
     };
 }

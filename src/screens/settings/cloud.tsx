@@ -47,7 +47,7 @@ const formSchema = z.object({
 });
 
 /** The saved token belongs to its server, so it does not follow the address to another one. */
-function toEndpoint(
+function buildEndpoint(
     { url, token }: z.output<typeof formSchema>,
     saved: Endpoint | null,
 ): Endpoint | null {
@@ -67,7 +67,7 @@ function CloudForm({ saved }: { saved: Endpoint | null }) {
         defaultValues: { url: saved?.url ?? '', token: saved?.token ?? '' },
     });
     const hasUrl = useWatch({ control, name: 'url' }).trim() !== '';
-    const liftGuard = useUnsavedChangesGuard(formState.isDirty);
+    const disableGuard = useUnsavedChangesGuard(formState.isDirty);
     const test = useMutation({
         mutationFn: (endpoint: Endpoint) => testConnection(network, endpoint),
     });
@@ -75,13 +75,13 @@ function CloudForm({ saved }: { saved: Endpoint | null }) {
         isFinal: true,
         onSuccess: () => {
             startUploads(queryClient);
-            liftGuard();
+            disableGuard();
             goBack();
         },
     });
 
     const runTest = handleSubmit((values) => {
-        const endpoint = toEndpoint(values, saved);
+        const endpoint = buildEndpoint(values, saved);
         return endpoint && test.mutate(endpoint);
     });
     const input = {
@@ -98,7 +98,7 @@ function CloudForm({ saved }: { saved: Endpoint | null }) {
             footer={
                 <PillButton
                     label={t('common.save')}
-                    onPress={handleSubmit((values) => save.run(toEndpoint(values, saved)))}
+                    onPress={handleSubmit((values) => save.run(buildEndpoint(values, saved)))}
                 />
             }
         >

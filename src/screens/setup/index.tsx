@@ -11,6 +11,7 @@ import { NotFoundScreen } from '@/components/feedback/query-gate';
 import { SubjectGate } from '@/components/feedback/subject-gate';
 import { Screen } from '@/components/layout/screen';
 import type { SubjectRecord } from '@/crud/subject-record';
+import { getSubjectPath } from '@/hooks/navigation';
 import { useSetting } from '@/hooks/use-setting';
 import { t } from '@/locale';
 import { requestRecording } from '@/stores/recording';
@@ -27,11 +28,17 @@ interface SetupProps {
     record: SubjectRecord;
 }
 
-/** The operator's last choices, except the walking aid, which belongs to the subject. */
 function getInitialValues({ module, record }: SetupProps, lastParams: unknown): SetupValues {
-    const { walkingAid } = record.history.find(({ params }) => params.walkingAid)?.params ?? {};
-    const remembered = module.paramsSchema.safeParse(lastParams).data;
-    const params = module.paramsSchema.parse({ ...remembered, walkingAid });
+    const subjectEntries = MODULE_VIEWS[module.id].setupFields
+        .filter((field) => field.isPerSubject)
+        .map(({ name }) => [
+            name,
+            record.history.find(({ params }) => name in params)?.params[name],
+        ]);
+    const params = module.paramsSchema.parse({
+        ...module.paramsSchema.safeParse(lastParams).data,
+        ...Object.fromEntries(subjectEntries),
+    });
     return Object.fromEntries(Object.entries(params).map(([name, value]) => [name, String(value)]));
 }
 
@@ -49,7 +56,7 @@ function SetupForm({ module, record }: SetupProps) {
     const startTest = (choices: ModuleParams) => {
         const params = { ...choices, sampleRateHz };
         if (!recording) {
-            router.replace(`/subjects/${subjectId}/questionnaire`);
+            router.replace(getSubjectPath(subjectId, 'questionnaire'));
         } else if (
             requestRecording({
                 subjectId,

@@ -15,16 +15,17 @@ import { Group } from '@/components/primitives/group';
 import { ListRow } from '@/components/primitives/list-row';
 import { Text } from '@/components/primitives/text';
 import { TileGrid } from '@/components/primitives/tiles';
+import { DraftList } from '@/components/records/draft-list';
+import { HistoryRow } from '@/components/records/history-row';
 import type { SubjectRecord } from '@/crud/subject-record';
+import { getSubjectPath } from '@/hooks/navigation';
 import { t } from '@/locale';
 import { describeSubject } from '@/locale/describe-history';
 
 import { ExportSheet } from '../export-sheet';
 import { MODULE_VIEWS } from '../modules';
-import { HistoryRow } from './history-row';
 import { ModuleCard } from './module-card';
 import { OverallCard } from './overall-card';
-import { DraftList } from '../subjects/draft-list';
 
 function ModuleGrid({ record, section }: { record: SubjectRecord; section: 'core' | 'more' }) {
     return (
@@ -39,7 +40,7 @@ function ModuleGrid({ record, section }: { record: SubjectRecord; section: 'core
 function SubjectDetail({ record }: { record: SubjectRecord }) {
     const { subject, history } = record;
     const [isExportOpen, setIsExportOpen] = useState(false);
-    const openPage = (page: string) => () => router.navigate(`/subjects/${subject.id}/${page}`);
+    const openPage = (page: string) => () => router.navigate(getSubjectPath(subject.id, page));
 
     return (
         <ListScreen

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { computeChanges } from '@/analysis/history/change';
 import type { HistoryEntry } from '@/analysis/history/entry';
-import { isOutdated } from '@/analysis/history/overall-risk';
+import { findCurrentEntries, isOutdated } from '@/analysis/history/overall-risk';
 import type { RegisteredModule } from '@/analysis/modules';
 import { Badge, RiskBadge } from '@/components/feedback/badge';
 import { Icon } from '@/components/primitives/icon';
@@ -12,14 +12,15 @@ import { Quantity } from '@/components/primitives/quantity';
 import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { Tile } from '@/components/primitives/tiles';
+import { ChangeIcon } from '@/components/records/change-list';
 import type { SubjectRecord } from '@/crud/subject-record';
+import { getSubjectPath } from '@/hooks/navigation';
 import { t } from '@/locale';
 import { describeChange } from '@/locale/describe-history';
 import { describeOutcome, describeSeries, getBadgeLevel } from '@/locale/describe-result';
 import { capitalizeText, formatDate, formatNumber, getUnit, joinParts } from '@/locale/format';
 
 import { MODULE_VIEWS } from '../modules';
-import { ChangeIcon } from '../progress/change-list';
 
 interface ModuleCardProps {
     module: RegisteredModule;
@@ -38,7 +39,10 @@ function describeContext(entry: HistoryEntry): string {
 /** The module's latest result and its direction. Pressing it opens the module's setup. */
 export function ModuleCard({ module, record: { subject, history } }: ModuleCardProps) {
     const name = t(`modules.${module.id}.name`);
-    const entry = history.find(({ moduleId }) => moduleId === module.id);
+    const moduleHistory = history.filter(({ moduleId }) => moduleId === module.id);
+    const latest = moduleHistory.at(0);
+    // Of several stances on one day, the card shows the one that sets the overall risk.
+    const entry = latest?.riskLevel ? findCurrentEntries(moduleHistory)[0] : latest;
     const change = entry && computeChanges(history, entry).at(-1);
     const label = joinParts(
         t('subjectDetail.startModule', { name }),
@@ -54,7 +58,7 @@ export function ModuleCard({ module, record: { subject, history } }: ModuleCardP
     return (
         <Tile
             label={label}
-            onPress={() => router.navigate(`/subjects/${subject.id}/setup/${module.id}`)}
+            onPress={() => router.navigate(getSubjectPath(subject.id, 'setup', module.id))}
         >
             <Row gap={1.5}>
                 <Icon icon={MODULE_VIEWS[module.id].icon} size={18} color="muted" />

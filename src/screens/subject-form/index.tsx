@@ -11,7 +11,7 @@ import { SegmentedField, TextField } from '@/components/forms/fields';
 import { Screen } from '@/components/layout/screen';
 import { isCodeUsed, upsertSubject } from '@/crud/subjects';
 import type { Subject, SubjectFields } from '@/crud/subjects';
-import { goBack, goHome } from '@/hooks/navigation';
+import { getSubjectPath, goBack, goHome } from '@/hooks/navigation';
 import { useAction } from '@/hooks/use-action';
 import { useUnsavedChangesGuard } from '@/hooks/use-leave-guard';
 import { useServices } from '@/hooks/use-services';
@@ -36,17 +36,17 @@ function SubjectForm({ subject }: { subject?: Subject }) {
             notes: subject?.notes ?? '',
         },
     });
-    const liftGuard = useUnsavedChangesGuard(formState.isDirty);
+    const disableGuard = useUnsavedChangesGuard(formState.isDirty);
     const save = useAction(
         (_, fields: SubjectFields) => upsertSubject(database, subjectId, fields),
         {
             isFinal: true,
             onSuccess: () => {
-                liftGuard();
+                disableGuard();
                 if (subject) {
                     goBack();
                 } else {
-                    router.replace(`/subjects/${subjectId}`);
+                    router.replace(getSubjectPath(subjectId));
                 }
             },
         },
@@ -62,7 +62,7 @@ function SubjectForm({ subject }: { subject?: Subject }) {
                         confirmation={t('subjectForm.confirmDelete', { returnObjects: true })}
                         onDelete={(services) => deleteSubject(services, subjectId)}
                         onDeleted={() => {
-                            liftGuard();
+                            disableGuard();
                             goHome();
                         }}
                     />
@@ -74,7 +74,7 @@ function SubjectForm({ subject }: { subject?: Subject }) {
                 control={control}
                 name="code"
                 label={t('subjectForm.code')}
-                hint={t('subjectForm.codeHint')}
+                hint={t(subject ? 'subjectForm.renameHint' : 'subjectForm.codeHint')}
                 placeholder={t('subjectForm.codePlaceholder')}
                 autoFocus={!subject}
                 autoCapitalize="characters"

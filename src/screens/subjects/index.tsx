@@ -17,15 +17,16 @@ import { ChipBar } from '@/components/forms/segmented-control';
 import { ListScreen } from '@/components/layout/list-screen';
 import { Sheet } from '@/components/overlays/sheet';
 import { ListRow } from '@/components/primitives/list-row';
+import { DraftList } from '@/components/records/draft-list';
 import { SUBJECT_ORDERS } from '@/crud/settings';
 import { listSubjects } from '@/crud/subject-summaries';
 import type { SubjectListItem } from '@/crud/subject-summaries';
+import { getSubjectPath } from '@/hooks/navigation';
 import { useSetting } from '@/hooks/use-setting';
 import { useStoredQuery } from '@/hooks/use-stored-query';
 import { t } from '@/locale';
 import { formatDate } from '@/locale/format';
 
-import { DraftList } from './draft-list';
 import { SearchField } from './search-field';
 import { filterSubjects, sortSubjects } from './select-subjects';
 
@@ -50,7 +51,7 @@ function renderSubject({ id, code, lastAssessedAt, createdAt, overallLevel }: Su
             title={code}
             subtitle={t(lastAssessedAt ? 'subjects.assessed' : 'subjects.added', { date })}
             badge={<RiskBadge level={overallLevel} />}
-            onPress={() => router.navigate(`/subjects/${id}`)}
+            onPress={() => router.navigate(getSubjectPath(id))}
         />
     );
 }

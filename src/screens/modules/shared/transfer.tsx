@@ -7,11 +7,19 @@ import { Text } from '@/components/primitives/text';
 import { t } from '@/locale';
 import { formatSeconds } from '@/locale/format';
 
+/** Faster than a fit young adult completes either test. */
+const MIN_PLAUSIBLE_DURATION_S = 4;
+
 /** The recording screen of a test that ends in a chair. */
 export const TRANSFER_RECORDING = {
     getPlacement: () => 'lowerBack' as const,
     timer: 'stopwatch',
     stopControl: 'slider',
+    endsSeated: true,
+    getStopWarning: ({ durationS = Infinity }: { durationS?: number }) =>
+        durationS < MIN_PLAUSIBLE_DURATION_S
+            ? t('review.tooQuick', { duration: formatSeconds(durationS) })
+            : null,
 } as const;
 
 interface StageCardProps {

@@ -64,13 +64,13 @@ function ThresholdsForm({ module, variant }: { module: RegisteredModule; variant
             highRiskLimit: formatNumber(thresholds.highRiskLimit, primaryMetric),
         },
     });
-    const liftGuard = useUnsavedChangesGuard(formState.isDirty);
+    const disableGuard = useUnsavedChangesGuard(formState.isDirty);
     const save = useAction(
         (_, values: RiskThresholds) => saveThresholds(database, module, variant, values),
         {
             isFinal: true,
             onSuccess: () => {
-                liftGuard();
+                disableGuard();
                 goBack();
             },
         },

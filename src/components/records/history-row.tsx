@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { HistoryEntry } from '@/analysis/history/entry';
 import { RiskBadge } from '@/components/feedback/badge';
 import { ListRow } from '@/components/primitives/list-row';
+import { getResultPath } from '@/hooks/navigation';
 import { t } from '@/locale';
 import { describeOutcome, describeSeries, getBadgeLevel } from '@/locale/describe-result';
 import { capitalizeText, formatDateTime, joinParts } from '@/locale/format';
@@ -16,7 +17,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }) {
                 capitalizeText(describeSeries(entry)),
             )}
             badge={<RiskBadge level={getBadgeLevel(entry)} />}
-            onPress={() => router.navigate(`/results/${entry.id}`)}
+            onPress={() => router.navigate(getResultPath(entry.id))}
         />
     );
 }
