@@ -48,7 +48,6 @@ const subjects: Tour = async (app, camera) => {
     await app.press(/^Part of a balance sequence/);
     await camera.captureWhole('sequence-summary');
     await app.press('Back');
-    await app.press('Back');
     await app.press('ABC', 'radio');
     await app.press(/^ABC ·/);
     await camera.captureWhole('abc-result');

@@ -151,7 +151,7 @@ const abc: Tour = async (app, camera) => {
         if (itemNumber === 5) {
             await camera.capture('answered');
         }
-        await app.press(itemNumber % 3 === 0 || itemNumber === 16 ? 'Skip' : 'Next');
+        await app.press(itemNumber % 3 === 0 ? 'Skip' : /^(Next|Finish)$/);
     }
     await camera.capture('too-few-answers');
     await app.press('Finish without a score');

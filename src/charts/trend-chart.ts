@@ -28,7 +28,7 @@ interface TrendDrawing extends Drawing {
 const DAY_MS = 86_400_000;
 const MIN_TICKED_SPAN_MS = 10 * 60_000;
 const POINT_INSET = 14;
-const LABEL_HALF_WIDTH = 30;
+const LABEL_WIDTH = 60;
 const MIN_LABELLED_BAND_HEIGHT = 16;
 
 /** Falls this long before the first result are still drawn. */
@@ -52,22 +52,18 @@ function createValueScale({ entries, thresholds, norm }: Trend, yRange: number[]
     );
 }
 
-/** The first of left, right and middle where a label covers no point. */
-function findLabelPosition([left, right]: number[], labelY: number, points: Point[]) {
-    const positions = [
-        { x: left + 6, anchor: 'start', centerX: left + LABEL_HALF_WIDTH },
-        { x: right - 6, anchor: 'end', centerX: right - LABEL_HALF_WIDTH },
-        { x: (left + right) / 2, anchor: 'middle', centerX: (left + right) / 2 },
-    ] as const;
-    const { x, anchor } =
-        positions.find(({ centerX }) =>
-            points.every(
-                ([pointX, pointY]) =>
-                    Math.abs(pointX - centerX) > LABEL_HALF_WIDTH + 6 ||
-                    Math.abs(pointY - labelY) > 14,
-            ),
-        ) ?? positions[0];
-    return { x, y: labelY, anchor };
+/** The first corner of a band where a label covers no point. */
+function findLabelPosition([left, right]: number[], bandYs: number[], points: Point[]) {
+    const inset = MIN_LABELLED_BAND_HEIGHT / 2 + 1;
+    const positions = [Math.min(...bandYs) + inset, Math.max(...bandYs) - inset].flatMap((y) => [
+        { x: left + 6, y, anchor: 'start' as const },
+        { x: right - 6, y, anchor: 'end' as const },
+    ]);
+    const isClear = ({ x, y }: { x: number; y: number }) =>
+        points.every(
+            ([pointX, pointY]) => Math.abs(pointX - x) > LABEL_WIDTH || Math.abs(pointY - y) > 14,
+        );
+    return positions.find(isClear) ?? positions[0];
 }
 
 /** The bands are named as well as coloured, so that they survive black-and-white print. */
@@ -86,11 +82,7 @@ function drawBands(
         const band: Shape = { path: traceRectangle(xRange, bandYs), fill: `${level}Tint` };
         const label: Shape = {
             text: t(`levels.${level}`),
-            ...findLabelPosition(
-                xRange,
-                Math.min(...bandYs) + MIN_LABELLED_BAND_HEIGHT / 2 + 1,
-                points,
-            ),
+            ...findLabelPosition(xRange, bandYs, points),
             color: level,
         };
         return Math.abs(bandYs[1] - bandYs[0]) >= MIN_LABELLED_BAND_HEIGHT ? [band, label] : [band];
@@ -137,9 +129,7 @@ export function drawTrendChart(trend: Trend, width: number, height: number): Tre
 
     const markerPoints = fallTimesMs.map((timeMs): Point => [x(timeMs), yRange[0] - 6]);
 
-    const normPoints: Point[] = trend.norm
-        ? [[xRange[1] - LABEL_HALF_WIDTH, y(trend.norm.value)]]
-        : [];
+    const normPoints: Point[] = trend.norm ? [[xRange[1], y(trend.norm.value)]] : [];
 
     const isSingleVisit = endMs - startMs < MIN_TICKED_SPAN_MS;
     const tickFormat = isSingleVisit ? 'D MMM YYYY' : getTickFormat(endMs - startMs);

@@ -107,7 +107,7 @@ testApp('an unsaved recording is offered again after a reload', async (app) => {
 testApp('dragging the slider stops a Timed Up and Go by hand', async (app) => {
     await app.addSubject('S-001');
     await app.press(/^TUG test/);
-    await app.startTest(3);
+    await app.startTest(4.2);
     await app.page.clock.resume();
 
     await app.slideToStop();

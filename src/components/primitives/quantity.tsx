@@ -1,6 +1,6 @@
-import { TEXT_STYLES } from '@/theme/tokens';
 import type { ColorName } from '@/theme/tokens';
 
+import { Row } from './stack';
 import { Text } from './text';
 
 const UNIT_VARIANTS = {
@@ -17,21 +17,28 @@ interface QuantityProps {
     color?: ColorName;
 }
 
-/** A large number followed by its small unit. */
+/** A large number and its small unit. Nested in one text, Android would clip the number. */
 export function Quantity({ value, unit, variant = 'value', color }: QuantityProps) {
-    // Android applies a nested text's line height to the whole line, which would clip the number.
-    const { lineHeight, maxScale } = TEXT_STYLES[variant];
     return (
-        <Text variant={variant} color={color}>
-            {value}
-            <Text
-                variant={UNIT_VARIANTS[variant]}
-                color={color ?? 'muted'}
-                maxFontSizeMultiplier={maxScale}
-                style={{ lineHeight }}
-            >
-                {unit && ` ${unit}`}
+        <Row
+            accessible
+            aria-label={`${value} ${unit}`.trim()}
+            gap={1}
+            align="baseline"
+            style={{ flexWrap: 'wrap' }}
+        >
+            <Text variant={variant} color={color}>
+                {value}
             </Text>
-        </Text>
+            {unit !== '' && (
+                <Text
+                    variant={UNIT_VARIANTS[variant]}
+                    color={color ?? 'muted'}
+                    maxFontSizeMultiplier={1.3}
+                >
+                    {unit}
+                </Text>
+            )}
+        </Row>
     );
 }

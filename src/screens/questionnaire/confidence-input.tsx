@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useUnistyles } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { ABC_ANSWER_SCALE } from '@/analysis/modules/abc';
 import { RoundButton } from '@/components/buttons/round-button';
@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { useServices } from '@/hooks/use-services';
 import { t } from '@/locale';
+import { TEXT_STYLES } from '@/theme/tokens';
 
 interface ConfidenceInputProps {
     /** Null until the subject has set a value. */
@@ -48,7 +49,7 @@ export function ConfidenceInput({ value, onChange }: ConfidenceInputProps) {
                     disabled={value === min}
                     onPress={() => stepValue(-step)}
                 />
-                <Column fill align="center" aria-live="polite">
+                <Column fill align="center" aria-live="polite" style={styles.readout}>
                     {value === null ? (
                         <Text
                             variant="label"
@@ -98,3 +99,8 @@ export function ConfidenceInput({ value, onChange }: ConfidenceInputProps) {
         </Card>
     );
 }
+
+const styles = StyleSheet.create({
+    // As high with the hint as with a number, so the buttons do not move under a finger.
+    readout: { minHeight: TEXT_STYLES.score.lineHeight, justifyContent: 'center' },
+});

@@ -26,10 +26,10 @@ export function OverallCard({ record }: { record: SubjectRecord }) {
             </Row>
             <Column gap={1.5} style={styles.reasons}>
                 {reasons.map(({ finding, date }) => (
-                    <Row key={finding} spread gap={2} accessible>
+                    <Row key={finding} gap={3} align="flex-start" accessible style={styles.reason}>
                         <Text variant="detail">{finding}</Text>
                         {date && (
-                            <Text variant="detail" color="muted">
+                            <Text variant="detail" color="muted" align="right" style={styles.date}>
                                 {capitalizeText(date)}
                             </Text>
                         )}
@@ -41,5 +41,7 @@ export function OverallCard({ record }: { record: SubjectRecord }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
+    reason: { justifyContent: 'space-between' },
+    date: { flexShrink: 0, maxWidth: '45%' },
     reasons: { paddingTop: theme.space(3), borderTopWidth: 1, borderColor: theme.colors.border },
 }));
