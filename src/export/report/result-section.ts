@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
 import { computeChanges, listLatestPerSeries } from '@/analysis/history/change';
+import type { Change } from '@/analysis/history/change';
 import { isOutdated } from '@/analysis/history/overall-risk';
 import { getMetricValue } from '@/analysis/module';
 import { getModule } from '@/analysis/modules';
@@ -52,6 +53,12 @@ function describeSecondaryMetrics({ moduleId, results }: Assessment): string {
     );
 }
 
+function renderChange(change: Change) {
+    const { title, verdict } = describeChange(change, formatFullDate);
+    const isPlainDifference = change.verdict === 'unrated' && !change.hasDifferentAid;
+    return html`<p>${isPlainDifference ? title : `${title}: ${verdict.toLowerCase()}`}</p>`;
+}
+
 /** The module's other stances or distances of that day, and any later test that failed. */
 function describeOtherResults(
     { history }: SubjectRecord,
@@ -82,33 +89,34 @@ export function renderResultSection(
     const { moduleId, startedAt, primaryValue, qualityFlags, note } = assessment;
     const metricLabel = getMetricLabel(moduleId, getModule(moduleId).primaryMetric);
     const trend = buildTrend(database, record, assessment);
-    const changes = computeChanges(record.history, assessment).map((change) =>
-        describeChange(change, formatFullDate),
-    );
+    const interpretation = describeInterpretation(assessment);
+    const headline = primaryValue === null ? interpretation : `${metricLabel}: ${interpretation}`;
     const context = joinParts(
         formatFullDate(startedAt),
         isOutdated(assessment, new Date()) && t('overall.outdated'),
         describeConditions(assessment),
     );
 
-    return html`<section class="columns result">
-        <div class="gauge">${renderGauge(assessment)}</div>
-        <div class="fill">
-            <h3>${t(`modules.${moduleId}.title`)}</h3>
-            <p class="muted">${context}</p>
-            <p>
-                <b
-                    >${primaryValue !== null && `${metricLabel}: `}${describeInterpretation(assessment)}</b
-                >
-            </p>
-            <p class="muted">${describeSecondaryMetrics(assessment)}</p>
-            ${changes.map(({ title, verdict }) => html`<p>${title}: ${verdict.toLowerCase()}</p>`)}
-            ${describeOtherResults(record, assessment).map((line) => html`<p>${line}</p>`)}
-            ${qualityFlags.map((flag) => html`<p><i>${t(`qualityFlags.${flag}`)}</i></p>`)}
-            ${note && html`<p>${t('result.note')}: ${shortenText(note, MAX_NOTE_LENGTH)}</p>`}
+    const remarks = [
+        ...qualityFlags.map((flag) => t(`qualityFlags.${flag}`)),
+        note && `${t('result.note')}: ${shortenText(note, MAX_NOTE_LENGTH)}`,
+    ];
+
+    return html`<section class="result">
+        <div class="columns">
+            <div class="gauge">${renderGauge(assessment)}</div>
+            <div class="fill">
+                <h3>${t(`modules.${moduleId}.title`)}</h3>
+                <p class="muted">${context}</p>
+                <p><b>${headline}</b></p>
+                <p class="muted">${describeSecondaryMetrics(assessment)}</p>
+                ${computeChanges(record.history, assessment).map(renderChange)}
+                ${describeOtherResults(record, assessment).map((line) => html`<p>${line}</p>`)}
+            </div>
+            <div class="trend">
+                ${trend && renderDrawing(drawTrendChart(trend, TREND_SIZE.width, TREND_SIZE.height))}
+            </div>
         </div>
-        <div class="trend">
-            ${trend && renderDrawing(drawTrendChart(trend, TREND_SIZE.width, TREND_SIZE.height))}
-        </div>
+        <p><i>${remarks.join(' ')}</i></p>
     </section>`;
 }

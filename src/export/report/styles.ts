@@ -62,8 +62,11 @@ export const REPORT_STYLES = html`<style>
         border: 1.5pt solid;
         border-radius: 10pt;
     }
-    .result {
+    .result .columns {
         align-items: center;
+    }
+    .result {
+        break-inside: avoid;
         padding: 4pt 0;
         border-top: 0.5pt solid #a3a3a3;
     }
@@ -76,10 +79,10 @@ export const REPORT_STYLES = html`<style>
         margin-top: -18pt;
     }
     .trend {
-        width: 205pt;
+        width: 190pt;
     }
     .stabilogram {
-        width: 190pt;
+        width: 170pt;
     }
     .methods {
         break-inside: avoid;

@@ -55,7 +55,7 @@ function Questionnaire({ subjectId }: { subjectId: string }) {
                                     : 'questionnaire.next',
                             )}
                             disabled={value === null}
-                            isBusy={questionnaire.isSaving}
+
                             onPress={questionnaire.goNext}
                         />
                     </Column>

@@ -92,7 +92,7 @@ export function useQuestionnaire(subjectId: string) {
         itemIndex,
         isLastItem: nextIndex === undefined,
         value: answers[itemIndex],
-        isSaving: save.isRunning,
+
         setValue: (value: number | null) =>
             setAnswers(answers.map((answer, index) => (index === itemIndex ? value : answer))),
         goNext: () => (nextIndex === undefined ? save.run() : setItemIndex(nextIndex)),
